@@ -1,0 +1,1 @@
+export const AVAILABILITY_ERROR_CODES = ['slotEmpty', 'weekdayRequired', 'tooManySlots'] as const;

@@ -1,0 +1,2 @@
+export * from './bookingStatus';
+export * from './slots';

@@ -1,0 +1,11 @@
+import type { AuthCallables } from './auth';
+import type { MediaCallables } from './media';
+import type { ProfileCallables } from './profiles';
+import type { ThreadCallables } from './threads';
+
+/** Request and response types of every callable function, by function name. */
+export type Callables = AuthCallables & MediaCallables & ProfileCallables & ThreadCallables;
+
+export type CallableName = keyof Callables;
+export type CallableRequest<Name extends CallableName> = Callables[Name]['request'];
+export type CallableResponse<Name extends CallableName> = Callables[Name]['response'];

@@ -1,0 +1,6 @@
+export const CHAT_ERROR_CODES = [
+  'messageEmpty',
+  'messageTooLong',
+  'messageRefused',
+  'localStorageFailed',
+] as const;

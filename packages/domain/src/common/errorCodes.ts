@@ -1,0 +1,15 @@
+export const COMMON_ERROR_CODES = [
+  'unauthenticated',
+  'forbidden',
+  'notFound',
+  'invalidRequest',
+  'unreachable',
+  'internal',
+  'numberRequired',
+  'numberInvalid',
+  'amountRequired',
+  'amountInvalid',
+  'amountNegative',
+  'amountFractional',
+  'amountAmbiguousSeparator',
+] as const;

@@ -1,0 +1,7 @@
+export const MEDIA_ERROR_CODES = [
+  'fileEmpty',
+  'fileTooLarge',
+  'fileTypeUnsupported',
+  'fileMissing',
+  'uploadFailed',
+] as const;

@@ -1,0 +1,3 @@
+export * from './limits';
+export * from './objectPaths';
+export * from './requests';

@@ -1,0 +1,5 @@
+export const BYTES_PER_MEGABYTE = 1_024 * 1_024;
+export const MAX_FILE_MEGABYTES = 25;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_EDGE_PX = 1_600;
+export const MAX_DOWNLOAD_URL_COUNT = 30;

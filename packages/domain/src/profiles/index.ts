@@ -1,0 +1,4 @@
+export * from './disciplines';
+export * from './documents';
+export * from './rates';
+export * from './requests';

@@ -1,0 +1,6 @@
+export const THREAD_ERROR_CODES = [
+  'threadAlreadyReplied',
+  'threadNotReplied',
+  'threadFinished',
+  'threadNotDeclinable',
+] as const;

@@ -1,0 +1,62 @@
+import type { AmountBreakdown } from '../common';
+
+export type EarningsSource = 'question' | 'call' | 'group';
+export type SettlementState = 'pending' | 'completed' | 'failed';
+export type RefundReason = 'questionDeclined' | 'questionExpired';
+
+export interface Wallet {
+  id: string;
+  /** Sum of `amountTzs` over completed rows. Negative after a refund that exceeds the balance. */
+  balanceTzs: number;
+  /** Sum of `amountTzs` over pending rows; zero or negative. */
+  pendingTzs: number;
+}
+
+export function getAvailableTzs({ balanceTzs, pendingTzs }: Wallet): number {
+  return balanceTzs + pendingTzs;
+}
+
+interface WalletTxnBase {
+  /** For a payment or refund, also the reference that the payment service knows. */
+  id: string;
+  expertId: string;
+  /** Signed change of the wallet. */
+  amountTzs: number;
+  /** Id of the record that caused the row, such as a thread. */
+  refId: string;
+  state: SettlementState;
+  createdAt: Date;
+  settledAt: Date | null;
+}
+
+/** `grossTzs` and `feeTzs` have the sign of `amountTzs`, which is their difference. */
+interface EarningsTxnBase extends WalletTxnBase {
+  source: EarningsSource;
+  studentName: string;
+  grossTzs: number;
+  feeTzs: number;
+  feeBasisPoints: number;
+  /** Settlement time of the payment; it selects the day of the earnings totals. */
+  earnedAt: Date;
+}
+
+export interface PaymentTxn extends EarningsTxnBase {
+  type: 'payment';
+}
+
+export interface RefundTxn extends EarningsTxnBase {
+  type: 'refund';
+  reason: RefundReason;
+}
+
+export type WalletTxn = PaymentTxn | RefundTxn;
+
+/** One expert's earnings in one East Africa month. Its id is `{expertId}_{month}`. */
+export interface EarningsTotals {
+  id: string;
+  expertId: string;
+  /** `YYYY-MM`. */
+  month: string;
+  /** Keyed by `YYYY-MM-DD`. */
+  days: Record<string, Partial<Record<EarningsSource, AmountBreakdown>>>;
+}
