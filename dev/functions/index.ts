@@ -1,0 +1,4 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createDevServices } from './devServices';
+
+export = createFunctions(createDevServices());

@@ -1,0 +1,25 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Gwiji simulator</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="page.css" />
+    <script type="module" src="page.js"></script>
+  </head>
+  <body>
+    <header>
+      <h1>Gwiji <span>simulator</span></h1>
+      <label
+        >Expert
+        <select id="expert" data-option-source="Expert"></select
+      ></label>
+    </header>
+    <main id="sections"></main>
+    <aside>
+      <h2>Sent codes and messages</h2>
+      <ol id="messages"></ol>
+    </aside>
+  </body>
+</html>

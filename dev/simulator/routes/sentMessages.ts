@@ -1,0 +1,32 @@
+import { Router } from 'express';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { createSignedJsonParser } from './signedJson';
+
+/** An SMS or e-mail that the functions sent. */
+export interface SentMessage {
+  to: string;
+  text: string;
+  sentAt: Date;
+}
+
+export function createSmsRouter(sentMessages: SentMessage[]): Router {
+  return Router().post('/', createSignedJsonParser('SMS_SECRET'), ({ body }, response) => {
+    sentMessages.push({ to: body.to, text: body.text, sentAt: new Date() });
+    response.sendStatus(202);
+  });
+}
+
+export function createSmtpServer(sentMessages: SentMessage[]): SMTPServer {
+  return new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, callback) {
+      simpleParser(stream).then(({ text = '' }) => {
+        for (const { address } of envelope.rcptTo)
+          sentMessages.push({ to: address, text: text.trim(), sentAt: new Date() });
+        callback();
+      }, callback);
+    },
+  });
+}

@@ -1,0 +1,17 @@
+import * as logger from 'firebase-functions/logger';
+import { retryDueTransfers } from '../payments/retryDueTransfers';
+import type { ServerServices } from '../services/serverServices';
+import { expireDueQuestions } from '../threads/expireDueQuestions';
+
+const DEADLINE_TASKS = [expireDueQuestions, retryDueTransfers];
+
+/** Handles every record whose deadline has passed. Overlapping runs are safe. */
+export async function processDeadlines(services: ServerServices): Promise<void> {
+  await Promise.all(
+    DEADLINE_TASKS.map((runTask) =>
+      runTask(services).catch((error: unknown) =>
+        logger.error(`Deadline task ${runTask.name} failed.`, error),
+      ),
+    ),
+  );
+}

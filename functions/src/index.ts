@@ -1,0 +1,4 @@
+import { createFunctions } from './createFunctions';
+import { createProductionServices } from './services/productionServices';
+
+export = createFunctions(createProductionServices());

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildObjectPath,
+  DomainError,
+  getMediaDirectory,
+  type CallableResponse,
+  type CreateUploadUrlRequest,
+  type GetDownloadUrlsRequest,
+  type Role,
+} from '@gwiji/domain';
+import type { ServerServices } from '../services/serverServices';
+import { getMediaAccess } from './mediaAccess';
+
+/** The server names each object, so a caller cannot replace a file that was reviewed or sent. */
+export async function createUploadUrl(
+  { firestore, mediaStore }: ServerServices,
+  callerId: string,
+  { contentType, sizeBytes, ...directory }: CreateUploadUrlRequest,
+  role: Role,
+): Promise<CallableResponse<'createUploadUrl'>> {
+  const access = await getMediaAccess(firestore, { id: callerId, role }, directory);
+  if (access !== 'write') {
+    throw new DomainError(
+      'forbidden',
+      `Caller has ${access} access to ${directory.scope}/${directory.ownerId}; expected write.`,
+    );
+  }
+  const objectPath = buildObjectPath(directory, randomUUID());
+  return { objectPath, ...(await mediaStore.createUploadTarget({ objectPath, contentType, sizeBytes })) };
+}
+
+export async function getDownloadUrls(
+  { firestore, mediaStore }: ServerServices,
+  callerId: string,
+  { objectPaths }: GetDownloadUrlsRequest,
+  role: Role,
+): Promise<CallableResponse<'getDownloadUrls'>> {
+  const urls = await Promise.all(
+    objectPaths.map(async (objectPath) => {
+      const access = await getMediaAccess(firestore, { id: callerId, role }, getMediaDirectory(objectPath));
+      return access === 'none' ? null : mediaStore.createDownloadUrl(objectPath);
+    }),
+  );
+  return { urls };
+}

@@ -1,0 +1,81 @@
+import { DomainError, type PurchaseResponse, type StudentSummary } from '@gwiji/domain';
+import { getDataOrThrow } from '../runtime/collections';
+import { calculateSha256 } from '../runtime/digests';
+import { runTransaction, type TransactionContext } from '../runtime/transaction';
+import type { ServerServices } from '../services/serverServices';
+import { executeTransfer } from './executeTransfer';
+import { getPlatformConfig } from './platformConfig';
+import type { PurchaseKind } from './purchaseKinds';
+import { getStudentSummary } from './students';
+import {
+  assertCredit,
+  createInitialProgress,
+  createTransfer,
+  getTransferCollection,
+  type CreditTransfer,
+} from './transfers';
+
+export type Order<Kind extends PurchaseKind> = Pick<
+  CreditTransfer<Kind>,
+  'expertId' | 'amountTzs' | 'refId' | 'purchaseKind' | 'purchaseDetails'
+>;
+
+/** Runs every check that precedes a charge and throws a DomainError to refuse. It may write after its reads. */
+type CreateOrder<Kind extends PurchaseKind> = (
+  context: TransactionContext,
+  student: StudentSummary,
+) => Promise<Order<Kind>>;
+
+export function getPaymentId(studentId: string, requestId: string): string {
+  return `pay_${calculateSha256(`${studentId}/${requestId}`).slice(0, 24)}`;
+}
+
+function getPurchaseState({ state, isFulfilled }: CreditTransfer): PurchaseResponse['state'] {
+  return state === 'completed' && !isFulfilled ? 'refunded' : state;
+}
+
+/** Checks, records and charges a purchase. Repeating `request` returns its current state and charges once. */
+export async function executePurchase<Kind extends PurchaseKind>(
+  services: ServerServices,
+  studentId: string,
+  request: { requestId: string },
+  createOrder: CreateOrder<Kind>,
+): Promise<PurchaseResponse> {
+  const paymentId = getPaymentId(studentId, request.requestId);
+  const reference = getTransferCollection(services.firestore).doc(paymentId);
+  const requestHash = calculateSha256(JSON.stringify(request));
+
+  const transfer = await runTransaction(services, async (context) => {
+    const existingTransfer = (await context.transaction.get(reference)).data();
+    if (existingTransfer) return existingTransfer;
+
+    const [student, { feeBasisPoints }] = await Promise.all([
+      getStudentSummary(context, studentId),
+      getPlatformConfig(context),
+    ]);
+    return createTransfer<CreditTransfer>(context, {
+      ...(await createOrder(context, student)),
+      ...createInitialProgress(context.now),
+      id: paymentId,
+      operation: 'credit',
+      student,
+      requestHash,
+      feeBasisPoints,
+      isFulfilled: false,
+      refundedTzs: 0,
+    });
+  });
+  assertCredit(transfer);
+  if (transfer.requestHash !== requestHash) {
+    throw new DomainError(
+      'requestIdReused',
+      `requestId ${request.requestId} belongs to a different request.`,
+    );
+  }
+
+  await executeTransfer(services, transfer);
+
+  const payment = getDataOrThrow(await reference.get());
+  assertCredit(payment);
+  return { state: getPurchaseState(payment), paymentId, refId: payment.refId };
+}

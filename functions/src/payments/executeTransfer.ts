@@ -1,0 +1,36 @@
+import type { PaymentsGateway, TransferResult } from '../services/paymentsGateway';
+import type { ServerServices } from '../services/serverServices';
+import { settleTransfer } from './settleTransfer';
+import type { PaymentTransfer } from './transfers';
+
+function sendToGateway(gateway: PaymentsGateway, transfer: PaymentTransfer): Promise<TransferResult> {
+  const { id: transferId, expertId, amountTzs } = transfer;
+  switch (transfer.operation) {
+    case 'credit':
+      return gateway.credit({ transferId, expertId, amountTzs, studentId: transfer.student.studentId });
+    case 'refund':
+      return gateway.refund({
+        transferId,
+        expertId,
+        amountTzs,
+        studentId: transfer.studentId,
+        paymentId: transfer.paymentId,
+      });
+  }
+}
+
+/** Sends a committed transfer to the gateway if it is pending. Never call this inside a transaction. */
+export async function executeTransfer(services: ServerServices, transfer: PaymentTransfer): Promise<void> {
+  if (transfer.state !== 'pending') return;
+  await applyTransferResult(services, transfer.id, await sendToGateway(services.paymentsGateway, transfer));
+}
+
+/** Settles a transfer and executes the refund that its settlement may create. */
+export async function applyTransferResult(
+  services: ServerServices,
+  transferId: string,
+  result: TransferResult,
+): Promise<void> {
+  const refund = await settleTransfer(services, transferId, result);
+  if (refund) await executeTransfer(services, refund);
+}

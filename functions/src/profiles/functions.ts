@@ -1,0 +1,30 @@
+import { reviewExpertRequestSchema, submitProfileRequestSchema, type ProfileCallables } from '@gwiji/domain';
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { defineCallable, type FeatureFunctions } from '../runtime/callable';
+import type { ServerServices } from '../services/serverServices';
+import { syncPublicProfile } from './publicProfiles';
+import { reviewExpert } from './reviewExpert';
+import { submitProfile } from './submitProfile';
+
+export function createProfileFunctions(services: ServerServices) {
+  return {
+    submitProfile: defineCallable(services, {
+      roles: ['expert'],
+      schema: submitProfileRequestSchema,
+      handler: submitProfile,
+    }),
+    reviewExpert: defineCallable(services, {
+      roles: ['reviewer'],
+      schema: reviewExpertRequestSchema,
+      handler: reviewExpert,
+    }),
+    syncProfileOnExpertUpdate: onDocumentUpdated(
+      { ...services.getFunctionOptions(), document: 'experts/{expertId}', retry: true },
+      ({ params }) => syncPublicProfile(services, params.expertId),
+    ),
+    syncProfileOnSlotWrite: onDocumentWritten(
+      { ...services.getFunctionOptions(), document: 'slots/{slotId}', retry: true },
+      ({ data }) => syncPublicProfile(services, data?.after.get('expertId') ?? data?.before.get('expertId')),
+    ),
+  } satisfies FeatureFunctions<ProfileCallables>;
+}

@@ -1,0 +1,41 @@
+import type { PublicProfile } from '@gwiji/domain';
+import { defineCollection } from '../runtime/collections';
+import { runTransaction, type TransactionContext } from '../runtime/transaction';
+import type { ServerServices } from '../services/serverServices';
+import { getCredentials } from './credentials';
+import { getExpertCollection } from './experts';
+import { getSlots } from './slots';
+
+const getPublicProfileCollection = defineCollection<PublicProfile>('publicProfiles');
+
+export function deletePublicProfile({ firestore, transaction }: TransactionContext, expertId: string): void {
+  transaction.delete(getPublicProfileCollection(firestore).doc(expertId));
+}
+
+/** Recomputes the public profile from current data, so repeated or reordered calls are harmless. */
+export function syncPublicProfile(services: ServerServices, expertId: string): Promise<void> {
+  return runTransaction(services, async (context) => {
+    const { firestore, transaction } = context;
+    const expert = (await transaction.get(getExpertCollection(firestore).doc(expertId))).data();
+    if (expert?.status !== 'verified') return deletePublicProfile(context, expertId);
+
+    const [credentials, slots] = await Promise.all([
+      getCredentials(context, expertId),
+      getSlots(context, expertId),
+    ]);
+    transaction.set(getPublicProfileCollection(firestore).doc(expertId), {
+      id: expertId,
+      verified: true,
+      displayName: expert.displayName,
+      photoUrl: expert.photoUrl,
+      bio: expert.bio,
+      disciplines: expert.disciplines,
+      messageRateTzs: expert.messageRateTzs,
+      callRatePerMinTzs: expert.callRatePerMinTzs,
+      minCallMinutes: expert.minCallMinutes,
+      bookingsPaused: expert.bookingsPaused,
+      credentials: credentials.map(({ title, institution, year }) => ({ title, institution, year })),
+      slots,
+    });
+  });
+}

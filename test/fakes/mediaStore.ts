@@ -1,0 +1,15 @@
+export class FakeMediaStore {
+  objectPaths = new Set();
+
+  async createUploadTarget({ objectPath }) {
+    return { url: `upload:${objectPath}`, headers: {} };
+  }
+
+  async createDownloadUrl(objectPath) {
+    return `download:${objectPath}`;
+  }
+
+  async hasObject(objectPath) {
+    return this.objectPaths.has(objectPath);
+  }
+}

@@ -1,0 +1,35 @@
+import { defineConfig } from 'vitest/config';
+
+const browserOptions = { globalSetup: 'test/browser/support/globalSetup.ts', testTimeout: 240_000 };
+
+export default defineConfig({
+  test: {
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    maxWorkers: 2,
+    silent: 'passed-only',
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{packages,dev/launcher,functions/src/services,test/config}/**/*.test.ts'],
+        },
+      },
+      // The remaining projects need a running backend.
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{functions/src,test/rules,test/server}/**/*.test.ts'],
+          exclude: ['functions/src/services/**'],
+        },
+      },
+      { extends: true, test: { name: 'browser', include: ['test/browser/*.test.ts'], ...browserOptions } },
+      {
+        extends: true,
+        test: { name: 'screenshots', include: ['test/browser/screenshots/*.test.ts'], ...browserOptions },
+      },
+    ],
+  },
+});
