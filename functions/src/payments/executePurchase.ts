@@ -17,7 +17,7 @@ import {
 
 export type Order<Kind extends PurchaseKind> = Pick<
   CreditTransfer<Kind>,
-  'expertId' | 'amountTzs' | 'refId' | 'purchaseKind' | 'purchaseDetails'
+  'expertId' | 'amountTzs' | 'refId' | 'source' | 'purchaseKind' | 'purchaseDetails'
 >;
 
 /** Runs every check that precedes a charge and throws a DomainError to refuse. It may write after its reads. */

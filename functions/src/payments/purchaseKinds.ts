@@ -1,12 +1,6 @@
-import type { EarningsSource } from '@gwiji/domain';
-
 /** What each kind of purchase stores on its transfer until the payment completes. */
 export interface PurchaseDetails {
   question: { body: string };
 }
 
 export type PurchaseKind = keyof PurchaseDetails;
-
-export const EARNINGS_SOURCES: Record<PurchaseKind, EarningsSource> = {
-  question: 'question',
-};

@@ -3,6 +3,7 @@ import {
   calculateBackoffMs,
   HOUR_MS,
   MINUTE_MS,
+  type EarningsSource,
   type SettlementState,
   type StudentSummary,
 } from '@gwiji/domain';
@@ -34,6 +35,7 @@ interface TransferBase extends TransferProgress {
 export interface CreditTransfer<Kind extends PurchaseKind = PurchaseKind> extends TransferBase {
   operation: 'credit';
   student: StudentSummary;
+  source: EarningsSource;
   purchaseKind: Kind;
   purchaseDetails: PurchaseDetails[Kind];
   /** Id of the purchased record. */

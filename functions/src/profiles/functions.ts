@@ -24,7 +24,11 @@ export function createProfileFunctions(services: ServerServices) {
     ),
     syncProfileOnSlotWrite: onDocumentWritten(
       { ...services.getFunctionOptions(), document: 'slots/{slotId}', retry: true },
-      ({ data }) => syncPublicProfile(services, data?.after.get('expertId') ?? data?.before.get('expertId')),
+      async ({ data }) => {
+        // Saving a schedule also deletes the unused slot ids, and such an event has no document.
+        const expertId: string | undefined = data?.after.get('expertId') ?? data?.before.get('expertId');
+        if (expertId) await syncPublicProfile(services, expertId);
+      },
     ),
   } satisfies FeatureFunctions<ProfileCallables>;
 }

@@ -46,6 +46,7 @@ export async function submitProfile(
 
   await runTransaction(services, async (context) => {
     const { profileRevision } = await getExpert(context, expertId);
+    await replaceSlots(context, expertId, mergeSlots(slots));
     updateExpert(context, expertId, {
       ...profile,
       regulated: profile.regulated || getRegulatedDisciplines(profile.disciplines).length > 0,
@@ -56,7 +57,6 @@ export async function submitProfile(
       inPersonCheck: null,
     });
     replaceCredentials(context, expertId, credentials);
-    replaceSlots(context, expertId, mergeSlots(slots));
     deletePublicProfile(context, expertId);
   });
 }

@@ -23,6 +23,7 @@ export function askQuestion(
       expertId,
       amountTzs: messageRateTzs,
       refId: getThreadCollection(context.firestore).doc().id,
+      source: 'question',
       purchaseKind: 'question',
       purchaseDetails: { body },
     };

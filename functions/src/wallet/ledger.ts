@@ -11,7 +11,6 @@ import {
   type WalletTxn,
 } from '@gwiji/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { EARNINGS_SOURCES } from '../payments/purchaseKinds';
 import type { CreditTransfer } from '../payments/transfers';
 import { defineCollection } from '../runtime/collections';
 import type { TransactionContext } from '../runtime/transaction';
@@ -76,7 +75,7 @@ export function recordEarningsChange(
     ...rowIdentity,
     expertId: payment.expertId,
     refId: payment.refId,
-    source: EARNINGS_SOURCES[payment.purchaseKind],
+    source: payment.source,
     studentName: payment.student.studentName,
     amountTzs: netTzs,
     grossTzs,

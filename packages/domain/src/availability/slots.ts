@@ -39,9 +39,9 @@ export const ALWAYS_OPEN_SLOTS: AvailabilitySlot[] = Array.from({ length: DAYS_P
   endMinute: MINUTES_PER_DAY,
 }));
 
-/** Slot ids are positional, so saving a schedule replaces the previous one without reading it. */
-export function getSlotIds(expertId: string): string[] {
-  return Array.from({ length: MAX_SLOT_COUNT }, (_, index) => `${expertId}_${index}`);
+/** Slot ids are positional, so the rules can limit their number and a client can replace a schedule unread. */
+export function getSlotId(expertId: string, index: number): string {
+  return `${expertId}_${index}`;
 }
 
 export function findSlot(

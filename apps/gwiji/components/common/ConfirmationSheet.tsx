@@ -1,0 +1,63 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from './ActionButton';
+import { BottomSheet, type SheetProps } from './BottomSheet';
+import { ErrorMessage, type DisplayedError } from './ErrorMessage';
+import { ThemedText } from './ThemedText';
+import { TintedBanner } from './TintedBanner';
+
+interface ConfirmationProps extends SheetProps, PropsWithChildren {
+  /** States the amount and the consequence. */
+  body: string;
+  confirmLabel: string;
+  onConfirm(): unknown;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isRunning?: boolean;
+  error?: DisplayedError;
+  /** Disables the confirm button and says why. */
+  disabledReason?: string | null;
+}
+
+export function ConfirmationContent({
+  body,
+  confirmLabel,
+  onConfirm,
+  cancelLabel,
+  isDestructive,
+  isRunning,
+  error,
+  disabledReason,
+  onDismiss,
+  children,
+}: ConfirmationProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ThemedText color="textSecondary">{body}</ThemedText>
+      {children}
+      {disabledReason ? (
+        <TintedBanner icon="information-outline" color="textSecondary">
+          {disabledReason}
+        </TintedBanner>
+      ) : null}
+      <ErrorMessage error={error} />
+      <ActionButton
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={onConfirm}
+        isLoading={isRunning}
+        isDisabled={Boolean(disabledReason)}
+      />
+      <ActionButton variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
+    </>
+  );
+}
+
+export function ConfirmationSheet({ title, ...contentProps }: ConfirmationProps & { title: string }) {
+  return (
+    <BottomSheet title={title} onDismiss={contentProps.onDismiss}>
+      <ConfirmationContent {...contentProps} />
+    </BottomSheet>
+  );
+}

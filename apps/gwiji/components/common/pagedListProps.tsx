@@ -1,0 +1,16 @@
+import type { ListResult } from '../../hooks/common/useLiveList';
+import { LoadPlaceholder, NextPageIndicator } from './LoadPlaceholder';
+import { contentStyles } from './ScrollContent';
+import { StateMessage, type StateMessageProps } from './StateMessage';
+
+/** Returns the FlatList or SectionList props for the paging, loading, error and empty states of `list`. */
+export function getPagedListProps(list: ListResult<unknown>, emptyState: StateMessageProps) {
+  return {
+    onEndReached: list.hasMore ? list.loadMore : undefined,
+    // In screen heights. The default of 2 would load the second page as soon as the list opens.
+    onEndReachedThreshold: 0.3,
+    ListEmptyComponent: list.items ? <StateMessage {...emptyState} /> : <LoadPlaceholder loadState={list} />,
+    ListFooterComponent: <NextPageIndicator isLoading={list.isLoadingMore} />,
+    contentContainerStyle: contentStyles.scrollable,
+  };
+}

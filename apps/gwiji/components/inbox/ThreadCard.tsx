@@ -1,0 +1,67 @@
+import { formatTzs, type Thread } from '@gwiji/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/theme';
+import { useDateFormatter } from '../../hooks/common/useDateFormatter';
+import { MessagePreviewText } from '../chat/MessagePreviewText';
+import { CountBadge } from '../common/CountBadge';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { ThemedText } from '../common/ThemedText';
+import { Touchable } from '../common/Touchable';
+import { UserAvatar } from '../common/UserAvatar';
+import { ThreadStatusPill } from './ThreadStatusPill';
+
+export const ThreadCard = memo(function ThreadCard({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatListTime } = useDateFormatter();
+  const { expertUnreadCount, refundReason } = thread;
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
+      <SurfaceCard style={styles.card}>
+        <UserAvatar name={thread.studentName} photoUrl={thread.studentPhotoUrl} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <ThemedText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {thread.studentName}
+            </ThemedText>
+            {thread.kind === 'question' && (
+              <ThemedText
+                variant="amount"
+                color={refundReason ? 'textSecondary' : 'accentText'}
+                style={refundReason && styles.refundedAmount}
+              >
+                {formatTzs(thread.priceTzs)}
+              </ThemedText>
+            )}
+          </View>
+          <View style={styles.line}>
+            <MessagePreviewText preview={thread.lastMessage} />
+            <CountBadge
+              count={expertUnreadCount}
+              label={t('inbox.unreadCount', { count: expertUnreadCount })}
+            />
+          </View>
+          <View style={styles.line}>
+            <ThreadStatusPill thread={thread} />
+            <ThemedText variant="caption" color="textSecondary" style={styles.time}>
+              {formatListTime(thread.lastMessageAt)}
+            </ThemedText>
+          </View>
+        </View>
+      </SurfaceCard>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: GAP },
+  lines: { flex: 1, gap: 4 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flex: 1, fontSize: 16 },
+  refundedAmount: { textDecorationLine: 'line-through' },
+  time: { marginLeft: 'auto' },
+});

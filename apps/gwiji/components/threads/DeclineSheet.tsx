@@ -1,0 +1,69 @@
+import { formatTzs, type Thread } from '@gwiji/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeclineQuestion, useFinishBlocker } from '../../hooks/threads/useThreadActions';
+import { BottomSheet, type SheetProps } from '../common/BottomSheet';
+import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
+import { ConfirmationContent } from '../common/ConfirmationSheet';
+import { TextField } from '../common/TextField';
+
+const SUGGESTED_REASONS = ['outsideField', 'noTime', 'unclear'] as const;
+
+type DeclineSheetProps = SheetProps & { thread: Thread };
+
+function DeclineForm({ thread, onDismiss }: DeclineSheetProps) {
+  const { t } = useTranslation();
+  const decline = useDeclineQuestion(thread.id);
+  const blocker = useFinishBlocker(thread.id);
+  const [reason, setReason] = useState('');
+  const suggestions = SUGGESTED_REASONS.map((name) => t(`threads.decline.reasons.${name}`));
+
+  function changeReason(nextReason: string): void {
+    setReason(nextReason);
+    decline.clearError();
+  }
+
+  return (
+    <ConfirmationContent
+      body={t('threads.decline.body', {
+        name: thread.studentName,
+        gross: formatTzs(thread.priceTzs),
+        net: formatTzs(thread.netTzs),
+      })}
+      confirmLabel={t('threads.decline.confirm')}
+      isDestructive
+      isRunning={decline.isRunning}
+      disabledReason={blocker && t(`threads.blockers.${blocker}`)}
+      onConfirm={async () => (await decline.runAction(reason)) && onDismiss()}
+      onDismiss={onDismiss}
+    >
+      <ChipGroup>
+        {suggestions.map((suggestion) => (
+          <ChoiceChip
+            key={suggestion}
+            role="radio"
+            label={suggestion}
+            isSelected={reason === suggestion}
+            onPress={() => changeReason(suggestion)}
+          />
+        ))}
+      </ChipGroup>
+      <TextField
+        label={t('threads.decline.reason')}
+        multiline
+        value={reason}
+        onChangeText={changeReason}
+        error={decline.error}
+      />
+    </ConfirmationContent>
+  );
+}
+
+export function DeclineSheet({ thread, onDismiss }: DeclineSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet title={t('threads.decline.title')} onDismiss={onDismiss}>
+      <DeclineForm thread={thread} onDismiss={onDismiss} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { formatSignedInteger, type WalletTxn } from '@gwiji/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatClockTime } from '../../lib/dates';
+import { IconCircle } from '../common/IconCircle';
+import { ListRow } from '../common/ListRow';
+import { ThemedText } from '../common/ThemedText';
+import { Touchable } from '../common/Touchable';
+
+export const WalletTxnRow = memo(function WalletTxnRow({ txn }: { txn: WalletTxn }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isRefund = txn.type === 'refund';
+  const description = isRefund ? t(`refundReasons.${txn.reason}`) : t(`wallet.sources.${txn.source}`);
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Thread', { threadId: txn.refId })}>
+      <ListRow
+        title={isRefund ? t('wallet.refundTo', { name: txn.studentName }) : txn.studentName}
+        detail={`${description} · ${formatClockTime(txn.createdAt)}`}
+        leading={
+          isRefund ? (
+            <IconCircle icon="arrow-u-left-top" color="danger" />
+          ) : (
+            <IconCircle icon="message-text-outline" color="success" />
+          )
+        }
+        trailing={
+          <ThemedText variant="amount" color={isRefund ? 'textPrimary' : 'success'}>
+            {formatSignedInteger(txn.amountTzs)}
+          </ThemedText>
+        }
+      />
+    </Touchable>
+  );
+});

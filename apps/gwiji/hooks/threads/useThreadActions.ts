@@ -1,0 +1,35 @@
+import { declineQuestionRequestSchema, getThreadPath, parseOrThrow } from '@gwiji/domain';
+import { callFunction } from '../../lib/api/callables';
+import { playHapticFeedback } from '../../lib/haptics';
+import { useIsOnline } from '../app/useRuntime';
+import { useSession } from '../app/useSession';
+import { useOutboxEntries } from '../chat/useOutboxEntries';
+import { useAsyncAction } from '../common/useAsyncAction';
+
+/** Returns why the thread cannot be declined or closed now, or null if it can. */
+export function useFinishBlocker(threadId: string): 'queuedMessage' | 'offline' | null {
+  const isOnline = useIsOnline();
+  const entries = useOutboxEntries(getThreadPath(threadId));
+  if (entries.some((entry) => !entry.errorCode)) return 'queuedMessage';
+  return isOnline ? null : 'offline';
+}
+
+export function useDeclineQuestion(threadId: string) {
+  const { firebase } = useSession();
+  return useAsyncAction(async (reason: string) => {
+    await callFunction(
+      firebase,
+      'declineQuestion',
+      parseOrThrow(declineQuestionRequestSchema, { threadId, reason }),
+    );
+    playHapticFeedback('success');
+  });
+}
+
+export function useCloseThread(threadId: string) {
+  const { firebase } = useSession();
+  return useAsyncAction(async () => {
+    await callFunction(firebase, 'closeThread', { threadId });
+    playHapticFeedback('success');
+  });
+}

@@ -1,0 +1,34 @@
+import type { Locale } from '@gwiji/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ThemeName } from '../constants/theme';
+import { logFailure } from './errors';
+
+const STORAGE_KEY = 'gwiji.preferences';
+
+export interface Preferences {
+  themeName: ThemeName;
+  locale: Locale;
+  /** The uid that the Auth SDK last reported. */
+  lastUserId: string | null;
+}
+
+export type PreferenceStore = StoreApi<Preferences>;
+
+export function createPreferenceStore(): PreferenceStore {
+  const store = createStore<Preferences>(() => ({
+    themeName: 'dark',
+    locale: getLocales()[0].languageCode === 'sw' ? 'sw' : 'en',
+    lastUserId: null,
+  }));
+  store.subscribe((preferences) => {
+    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(preferences)).catch(logFailure('Saving preferences'));
+  });
+  return store;
+}
+
+export async function loadPreferences(store: PreferenceStore): Promise<void> {
+  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  if (json) store.setState(JSON.parse(json) as Partial<Preferences>);
+}

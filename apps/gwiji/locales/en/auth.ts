@@ -1,0 +1,40 @@
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@gwiji/domain';
+
+export const auth = {
+  audience: 'FOR EXPERTS',
+  headline: 'Share what you know.',
+  headlineAccent: 'Get paid today.',
+  benefits: {
+    questions: 'Answer paid questions',
+    calls: 'Take calls by the minute',
+    withdrawals: 'Withdraw to mobile money any time',
+  },
+  phone: { tab: 'Phone', label: 'Phone number', placeholder: '7XX XXX XXX', sentTo: 'We sent it by SMS to' },
+  email: {
+    tab: 'E-mail',
+    label: 'E-mail address',
+    placeholder: 'name@example.com',
+    sentTo: 'We sent it by e-mail to',
+  },
+  sendCode: 'Send code',
+  legalNotice: 'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.',
+  codeTitle: 'Enter your code',
+  codeLabel: `${SIGN_IN_CODE_LENGTH}-digit code`,
+  codeHint: `The code works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`,
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendCountdown: 'New code in {{seconds}} s',
+  errors: {
+    contactRequired: 'Enter your phone number or e-mail address.',
+    emailInvalid: 'Enter an e-mail address like name@example.com.',
+    phoneInvalid: 'Enter a mobile number like 0754 123 456.',
+    phoneNotTanzanian: 'Only Tanzanian mobile numbers (+255) work here.',
+    codeInvalid: `Enter the ${SIGN_IN_CODE_LENGTH} digits of your code.`,
+    codeIncorrect: 'That code is wrong. Tries left: {{remainingAttemptCount}}.',
+    codeExpired: 'That code has expired. Ask for a new one.',
+    codeDeliveryFailed: 'We could not send the code. Try again.',
+    contactLocked: 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
+    resendTooSoon: 'Wait {{retryAfterSeconds}} s before you ask for a new code.',
+    sendLimitReached: 'Too many codes were requested. Try again in {{retryAfterMinutes}} min.',
+  },
+};

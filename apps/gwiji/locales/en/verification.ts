@@ -1,0 +1,50 @@
+export const verification = {
+  title: 'Verification',
+  badge: 'Verified expert',
+  reviewerNote: 'Note from the reviewer',
+  locked: 'Questions, calls and groups unlock once you are verified.',
+  salesStopped: 'New bookings are stopped. Your current work and wallet stay open.',
+  statuses: {
+    draft: {
+      label: 'Draft',
+      title: 'Finish your profile',
+      body: 'What you have entered is saved on this phone.',
+      action: 'Continue my profile',
+    },
+    submitted: {
+      label: 'Submitted',
+      title: 'Submitted for review',
+      body: 'Our team is checking your credentials and identity. The result appears here.',
+      action: 'View my profile',
+    },
+    inPerson: {
+      label: 'In-person check',
+      title: 'In-person check scheduled',
+      body: 'In a regulated field, we meet you once before you start.',
+      action: 'View my profile',
+    },
+    verified: {
+      label: 'Verified',
+      title: 'You are verified',
+      body: 'Students now see your badge and can pay for your help.',
+      action: 'Go to Inbox',
+    },
+    rejected: {
+      label: 'Not approved',
+      title: 'Not approved yet',
+      body: 'Read the note, update your profile and submit it again.',
+      action: 'Edit and resubmit',
+    },
+  },
+  timeline: {
+    submit: 'Submit your profile',
+    submitDetail: 'Four short steps',
+    submitted: 'Profile submitted',
+    review: 'Document review',
+    reviewDetail: 'Credentials and identity',
+    reviewFailed: 'Changes are needed',
+    inPerson: 'In-person check',
+    inPersonDetail: 'We will set a date and place',
+    approvalDetail: 'Students can find and book you',
+  },
+};

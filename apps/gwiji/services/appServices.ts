@@ -1,0 +1,14 @@
+import type { FileTransfer } from './fileTransfer';
+import type { FirebaseConnection } from './firebaseConnection';
+import type { LocalDatabase } from './localDatabase';
+import type { NetworkMonitor } from './networkMonitor';
+import type { TimePicker } from './timePicker';
+
+/** What differs between a release build, the dev entry and the tests. */
+export interface AppServices {
+  firebase: FirebaseConnection;
+  networkMonitor: NetworkMonitor;
+  localDatabase: LocalDatabase;
+  fileTransfer: FileTransfer;
+  TimePicker: TimePicker;
+}

@@ -1,0 +1,3 @@
+const appConfig = require('@gwiji/app/app.config');
+
+module.exports = { ...appConfig, platforms: [...appConfig.platforms, 'web'], extra: {} };

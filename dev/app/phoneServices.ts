@@ -1,0 +1,21 @@
+import type { AppServices } from '@gwiji/app/services/appServices';
+import { deviceFileTransfer } from '@gwiji/app/services/fileTransfer';
+import { getDevicePersistence } from '@gwiji/app/services/firebaseConnection';
+import { createSqliteDatabase } from '@gwiji/app/services/localDatabase';
+import { netInfoMonitor } from '@gwiji/app/services/networkMonitor';
+import { NativeTimePicker } from '@gwiji/app/services/timePicker';
+import Constants from 'expo-constants';
+import { getPortsFromAppPort } from '../environment';
+import { createEmulatorFirebase } from './emulatorFirebase';
+
+/** The emulators run on the machine that serves the bundle. */
+export function createPhoneServices(): AppServices {
+  const { hostname, port } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return {
+    firebase: createEmulatorFirebase(hostname, getPortsFromAppPort(Number(port)), getDevicePersistence()),
+    networkMonitor: netInfoMonitor,
+    localDatabase: createSqliteDatabase(),
+    fileTransfer: deviceFileTransfer,
+    TimePicker: NativeTimePicker,
+  };
+}
