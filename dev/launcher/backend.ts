@@ -1,6 +1,5 @@
-import { setInterval } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { processDeadlines } from '../../functions/src/deadlines/processDeadlines';
-import type { ServerServices } from '../../functions/src/services/serverServices';
 import { createSimulatorContext, type SimulatorContext } from '../simulator/context';
 import { startSimulator } from '../simulator/server';
 import { getStackPorts } from '../stackAddresses';
@@ -11,8 +10,11 @@ import { assertEmulatorsInstalled, assertPortsFree } from './prerequisites';
 const DEADLINE_INTERVAL_MS = 2_000;
 
 /** The emulator does not fire scheduled functions. */
-async function runDeadlineLoop(services: ServerServices): Promise<void> {
-  for await (const _ of setInterval(DEADLINE_INTERVAL_MS)) await processDeadlines(services);
+async function runDeadlineLoop({ services, deadlineMutex }: SimulatorContext): Promise<void> {
+  while (true) {
+    await setTimeout(DEADLINE_INTERVAL_MS);
+    await deadlineMutex.runExclusive(() => processDeadlines(services));
+  }
 }
 
 /** Starts the emulators, the simulator and the deadline handler. */
@@ -25,6 +27,6 @@ export async function startBackend(command: Command): Promise<SimulatorContext> 
   await startEmulators(command, ports);
   const context = createSimulatorContext();
   await startSimulator(context, ports);
-  void runDeadlineLoop(context.services);
+  void runDeadlineLoop(context);
   return context;
 }

@@ -12,5 +12,7 @@ export async function seedDatabase(context: SimulatorContext): Promise<void> {
 
   // The control page preselects the newest expert, so this one is created last.
   const { expertId } = await expertActions.createExpert.run(context, historyLogin);
-  await seedQuestionHistory(context, expertId);
+  await context.deadlineMutex.runExclusive(async () => {
+    await seedQuestionHistory(context, expertId);
+  });
 }

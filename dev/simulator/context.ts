@@ -1,4 +1,5 @@
 import type { Role } from '@gwiji/domain';
+import { Mutex } from 'async-mutex';
 import type { ServerServices } from '../../functions/src/services/serverServices';
 import { FakePaymentsGateway } from '../../test/fakes/paymentsGateway';
 import { createDevServices } from '../functions/devServices';
@@ -10,6 +11,8 @@ export interface SimulatorContext {
   services: ServerServices;
   gateway: FakePaymentsGateway;
   sentMessages: SentMessage[];
+  /** Held by each deadline run, and by a seed while its backdated records would otherwise expire. */
+  deadlineMutex: Mutex;
   /** Returns a signed-in client, to which the security rules and role checks apply. */
   getClient(uid: string, role: Role): Promise<SimulatedClient>;
 }
@@ -22,6 +25,7 @@ export function createSimulatorContext(): SimulatorContext {
     services,
     gateway: new FakePaymentsGateway(),
     sentMessages: [],
+    deadlineMutex: new Mutex(),
     getClient(uid, role) {
       const client = clients.get(uid) ?? services.auth.createCustomToken(uid, { role }).then(signInClient);
       clients.set(uid, client);

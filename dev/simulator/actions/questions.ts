@@ -39,6 +39,7 @@ export const questionActions = {
 
   seedQuestionHistory: defineAction({
     input: z.object({ expertId: z.string() }),
-    run: (context, { expertId }) => seedQuestionHistory(context, expertId),
+    run: (context, { expertId }) =>
+      context.deadlineMutex.runExclusive(() => seedQuestionHistory(context, expertId)),
   }),
 };

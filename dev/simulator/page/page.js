@@ -10,7 +10,7 @@ function createElement(tagName, properties, ...children) {
 function createControl(name, schema) {
   if (schema.optionSource) {
     const select = createElement('select', { name, required: true });
-    select.dataset.optionSource = schema.optionSource;
+    Object.assign(select.dataset, { optionSource: schema.optionSource, chosenValue: schema.default ?? '' });
     return select;
   }
   if (schema.enum) {

@@ -1,0 +1,164 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  getCameraPermissionsAsync,
+  getPendingResultAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { runAction } from '../../dev/simulator/client';
+import { launchAsExpert } from './support/device';
+import { enterText, pressButton, pressControl, pressTab } from './support/interactions';
+
+const UPLOADED_TEXT = 'Uploaded. Tap to replace.';
+
+async function pickFile(fieldLabel, sourceLabel) {
+  await pressButton(fieldLabel);
+  await pressButton(sourceLabel);
+}
+
+async function uploadFile(fieldLabel, sourceLabel) {
+  await pickFile(fieldLabel, sourceLabel);
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: fieldLabel })).toHaveTextContent(UPLOADED_TEXT, {
+      exact: false,
+    }),
+  );
+}
+
+async function completeAboutStep() {
+  await enterText('Your name', 'Dr. Halima Said');
+  await enterText('Short bio', 'I teach statistics.');
+  await pressControl('checkbox', 'Mathematics');
+  await pressButton('Continue');
+}
+
+async function advanceToLastStep() {
+  for (const stepTitle of ['Your credentials', 'Set your rates', 'Your hours']) {
+    await pressButton('Continue');
+    await screen.findByText(stepTitle);
+  }
+}
+
+describe('profile editor', () => {
+  it('acceptance 1: a completed profile shows submitted with booking controls locked', async () => {
+    await launchAsExpert({ status: 'draft' });
+
+    await uploadFile('Profile photo', 'Choose a photo');
+    await completeAboutStep();
+    await enterText('Degree, licence or certificate', 'PhD in Statistics');
+    await enterText('Institution', 'University of Dodoma');
+    await enterText('Year awarded', '2019');
+    await uploadFile('Certificate', 'Choose a PDF');
+    await uploadFile('National ID or passport', 'Take a photo');
+    await pressButton('Continue');
+    await enterText('Paid question', 'TSh 5,000/=');
+    await pressButton('Continue');
+    await pressButton('Submit for verification');
+
+    expect(await screen.findByText('Submitted for review')).toBeVisible();
+    expect(screen.getByText('Questions, calls and groups unlock once you are verified.')).toBeVisible();
+    expect(screen.queryByRole('tab', { name: 'Inbox' })).toBeNull();
+  });
+
+  it('names the missing fields of a step', async () => {
+    await launchAsExpert({ status: 'draft' });
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Enter a name.')).toBeVisible();
+    expect(screen.getByText('Choose 1 to 5 fields.')).toBeVisible();
+  });
+
+  it('restores the step and its input after a restart', async () => {
+    const { device } = await launchAsExpert({ status: 'draft' });
+    await completeAboutStep();
+    await enterText('Institution', 'University of Dodoma');
+
+    await device.restartApp();
+
+    expect(await screen.findByLabelText('Institution')).toHaveDisplayValue('University of Dodoma');
+  });
+
+  it('uploads the photo of a camera that outlived the app', async () => {
+    const { device } = await launchAsExpert({ status: 'draft' });
+    launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+    await pickFile('Profile photo', 'Take a photo');
+    await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+    getPendingResultAsync.mockResolvedValueOnce({
+      assets: [{ uri: 'data:image/jpeg,photo', width: 400, height: 400 }],
+    });
+
+    await device.restartApp();
+
+    expect(await screen.findByText(UPLOADED_TEXT)).toBeVisible();
+  });
+
+  it('retries a failed upload without a second pick', async () => {
+    const { device } = await launchAsExpert({ status: 'draft' });
+    jest
+      .spyOn(device.services.fileTransfer, 'uploadFile')
+      .mockRejectedValueOnce(new Error('Connection reset'));
+    await pickFile('Profile photo', 'Choose a photo');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(UPLOADED_TEXT)).toBeVisible();
+  });
+
+  it('links to the system settings when the camera is denied', async () => {
+    await launchAsExpert({ status: 'draft' });
+    requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    getCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+    await pickFile('Profile photo', 'Take a photo');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+  });
+});
+
+describe('verification', () => {
+  it('acceptance 2: approval shows the badge and makes the Inbox reachable', async () => {
+    const { expertId } = await launchAsExpert({ status: 'submitted' });
+    await screen.findByText('Submitted for review');
+
+    await runAction('approveExpert', { expertId });
+
+    expect(await screen.findByLabelText('Verified expert')).toBeVisible();
+    await pressButton('Go to Inbox');
+    expect(await screen.findByText('Paid threads')).toBeVisible();
+  });
+
+  it('shows the time and address of an in-person check', async () => {
+    await launchAsExpert({ status: 'inPerson', disciplines: ['law'] });
+
+    expect(await screen.findByText(/10:00 Gwiji office/)).toBeVisible();
+  });
+
+  it('lets a rejected expert resubmit', async () => {
+    await launchAsExpert({ status: 'rejected' });
+
+    await pressButton('Edit and resubmit');
+    await advanceToLastStep();
+    await pressButton('Submit for verification');
+
+    expect(await screen.findByText('Submitted for review')).toBeVisible();
+  });
+
+  it('keeps the Inbox under a status banner during a new review', async () => {
+    const { device } = await launchAsExpert();
+    await pressTab('Settings');
+    await pressButton('Dr. Amina Mwakyusa');
+    await pressButton('Edit profile');
+    await enterText('Your name', 'Prof. Amina Mwakyusa');
+    await advanceToLastStep();
+    await pressButton('Submit for verification');
+    await pressButton('Submit changes');
+    await screen.findByText('Verification');
+    await screen.findByText('Submitted for review');
+
+    await device.restartApp();
+
+    expect(await screen.findByText('Paid threads')).toBeVisible();
+    expect(screen.getByText(/New bookings are stopped/)).toBeVisible();
+  });
+});

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen } from '@testing-library/react-native';
+import { deleteApp, getApps } from 'firebase/app';
+import { signInWithCustomToken } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+import { createApp } from '../../../apps/gwiji/createApp';
+import { getDevicePersistence } from '../../../apps/gwiji/services/firebaseConnection';
+import { browserFileTransfer } from '../../../dev/app/browserFileTransfer';
+import { createEmulatorFirebase } from '../../../dev/app/emulatorFirebase';
+import { LOOPBACK_HOST } from '../../../dev/environment';
+import { runAction } from '../../../dev/simulator/client';
+import { getStackPorts } from '../../../dev/stackAddresses';
+import { FakeTimePicker } from '../../fakes/FakeTimePicker';
+import { createMemoryDatabase } from '../../fakes/localDatabase';
+import { FakeNetwork } from '../../fakes/network';
+
+const networks = [];
+
+// The SDK logs each dropped connection, and these tests drop many.
+setLogLevel('silent');
+
+const deleteFirebaseApps = () => Promise.all(getApps().map(deleteApp));
+
+afterEach(async () => {
+  await deleteFirebaseApps();
+  for (const network of networks.splice(0)) network.closeProxies();
+  await AsyncStorage.clear();
+});
+
+/** Returns a phone whose storage outlives the app process. */
+export async function createDevice() {
+  const network = new FakeNetwork();
+  networks.push(network);
+  const ports = getStackPorts();
+  for (const name of ['auth', 'firestore', 'functions']) ports[name] = await network.createProxy(ports[name]);
+
+  const services = {
+    networkMonitor: network,
+    localDatabase: await createMemoryDatabase(),
+    fileTransfer: { ...browserFileTransfer },
+    TimePicker: FakeTimePicker,
+  };
+
+  async function launchApp(customToken) {
+    services.firebase = createEmulatorFirebase(LOOPBACK_HOST, ports, getDevicePersistence());
+    if (customToken) await signInWithCustomToken(services.firebase.auth, customToken);
+    const App = createApp({ ...services });
+    render(<App />);
+  }
+
+  async function restartApp() {
+    screen.unmount();
+    await deleteFirebaseApps();
+    await launchApp();
+  }
+
+  return { services, launchApp, restartApp, setOnline: (isOnline) => act(() => network.setOnline(isOnline)) };
+}
+
+export async function launchSignedOut() {
+  const device = await createDevice();
+  await device.launchApp();
+  return device;
+}
+
+/** Launches the app signed in as a new expert, who is verified unless `expertOptions` says otherwise. */
+export async function launchAsExpert(expertOptions = {}) {
+  const expert = await runAction('createExpert', expertOptions);
+  const device = await createDevice();
+  await device.launchApp(await runAction('createExpertToken', expert));
+  return { device, ...expert };
+}

@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits until the control is on screen and enabled, then presses it. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export const pressButton = (name) => pressControl('button', name);
+export const pressTab = (name) => pressControl('tab', name);
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** gifted-chat renders its list only after a layout event, which Jest never fires. */
+export async function layOutChat() {
+  fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 600 } },
+  });
+}
+
+export async function openThread(studentName = 'Neema Kimaro') {
+  await pressButton(studentName);
+  await layOutChat();
+}
+
+export async function sendReply(text) {
+  await enterText('Reply', text);
+  await pressButton('Send');
+}

@@ -1,0 +1,1 @@
+export { serveBrowserPreview as default } from '../../../dev/launcher/browserPreview';
