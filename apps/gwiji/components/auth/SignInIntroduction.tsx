@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GAP } from '../../constants/theme';
 import { BrandLogo } from '../common/BrandLogo';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -12,8 +12,13 @@ const BENEFITS = [
   { name: 'withdrawals', icon: 'cellphone-arrow-down' },
 ] as const;
 
+/** Below this height the benefits would push the contact field off the screen. */
+const MIN_HEIGHT_FOR_BENEFITS = 660;
+
 export function SignInIntroduction() {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const benefits = height / fontScale >= MIN_HEIGHT_FOR_BENEFITS ? BENEFITS : [];
   return (
     <View style={styles.container}>
       <View style={[styles.row, styles.brand]}>
@@ -28,7 +33,7 @@ export function SignInIntroduction() {
           {t('auth.headlineAccent')}
         </ThemedText>
       </ThemedText>
-      {BENEFITS.map(({ name, icon }) => (
+      {benefits.map(({ name, icon }) => (
         <View key={name} style={styles.row}>
           <ThemedIcon name={icon} color="info" size={20} />
           <ThemedText color="textSecondary" style={styles.benefit}>

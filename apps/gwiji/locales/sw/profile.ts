@@ -15,7 +15,7 @@ import {
 import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
-  title: 'Wasifu wako',
+  title: 'Wasifu',
   edit: 'Hariri wasifu',
   stepCounter: 'Hatua {{number}}/{{total}}',
   steps: {
