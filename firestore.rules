@@ -147,7 +147,54 @@ service cloud.firestore {
       }
     }
 
+    // Calls
+
+    function getCall(callId) {
+      return get(/databases/$(database)/documents/calls/$(callId)).data;
+    }
+
+    function isValidSignal(signal) {
+      return signal.keys().hasOnly(['senderId', 'payload', 'sentAt'])
+        && isUser(signal.senderId)
+        && isText(signal.payload, 32000)
+        && signal.sentAt == request.time;
+    }
+
+    match /calls/{callId} {
+      allow read: if isParticipant(resource.data);
+
+      match /signals/{signalId} {
+        allow read: if isParticipant(getCall(callId));
+        allow create: if isParticipant(getCall(callId)) && getCall(callId).state == 'live'
+          && isValidSignal(request.resource.data);
+      }
+    }
+
+    match /extensions/{extensionId} {
+      allow read: if isParticipant(resource.data);
+    }
+
+    // Groups
+
+    function isActiveMember(groupId) {
+      let membership = get(/databases/$(database)/documents/memberships/$(groupId + '_' + request.auth.uid)).data;
+      return membership.state == 'active' && request.time < membership.accessEndsAt;
+    }
+
+    match /groups/{groupId} {
+      allow read: if isUser(resource.data.expertId);
+      allow get: if isActiveMember(groupId);
+    }
+
+    match /memberships/{membershipId} {
+      allow read: if isParticipant(resource.data);
+    }
+
     // Money
+
+    match /payoutMethods/{payoutMethodId} {
+      allow read: if isUser(resource.data.expertId);
+    }
 
     match /wallets/{uid} {
       allow get: if isUser(uid);

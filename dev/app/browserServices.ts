@@ -5,7 +5,9 @@ import { getPortsFromAppPort } from '../environment';
 import { browserFileTransfer } from './browserFileTransfer';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { browserTextFileSharing } from './browserTextFileSharing';
 import { createEmulatorFirebase } from './emulatorFirebase';
+import { createFakeCallMedia } from './fakeCallMedia';
 
 export function createBrowserServices(): AppServices {
   return {
@@ -17,6 +19,8 @@ export function createBrowserServices(): AppServices {
     networkMonitor: browserNetworkMonitor,
     localDatabase: createSqliteDatabase(),
     fileTransfer: browserFileTransfer,
+    textFileSharing: browserTextFileSharing,
+    callMedia: createFakeCallMedia(),
     TimePicker: BrowserTimePicker,
   };
 }

@@ -3,10 +3,12 @@ import { deviceFileTransfer } from '@gwiji/app/services/fileTransfer';
 import { getDevicePersistence } from '@gwiji/app/services/firebaseConnection';
 import { createSqliteDatabase } from '@gwiji/app/services/localDatabase';
 import { netInfoMonitor } from '@gwiji/app/services/networkMonitor';
+import { deviceTextFileSharing } from '@gwiji/app/services/textFileSharing';
 import { NativeTimePicker } from '@gwiji/app/services/timePicker';
 import Constants from 'expo-constants';
 import { getPortsFromAppPort } from '../environment';
 import { createEmulatorFirebase } from './emulatorFirebase';
+import { createFakeCallMedia } from './fakeCallMedia';
 
 /** The emulators run on the machine that serves the bundle. */
 export function createPhoneServices(): AppServices {
@@ -16,6 +18,8 @@ export function createPhoneServices(): AppServices {
     networkMonitor: netInfoMonitor,
     localDatabase: createSqliteDatabase(),
     fileTransfer: deviceFileTransfer,
+    textFileSharing: deviceTextFileSharing,
+    callMedia: createFakeCallMedia(),
     TimePicker: NativeTimePicker,
   };
 }

@@ -1,8 +1,12 @@
 import { expertActions } from '../simulator/actions/experts';
 import type { SimulatorContext } from '../simulator/context';
+import { seedCallHistory } from './callHistory';
+import { seedChatHistory } from './chatHistory';
+import { seedGroupHistory } from './groupHistory';
 import { seedQuestionHistory } from './questionHistory';
 import { seedPlatform } from './seedPlatform';
 import { TEST_LOGINS } from './testLogins';
+import { seedWalletHistory } from './walletHistory';
 
 export async function seedDatabase(context: SimulatorContext): Promise<void> {
   await seedPlatform(context);
@@ -14,5 +18,9 @@ export async function seedDatabase(context: SimulatorContext): Promise<void> {
   const { expertId } = await expertActions.createExpert.run(context, historyLogin);
   await context.deadlineMutex.runExclusive(async () => {
     await seedQuestionHistory(context, expertId);
+    await seedCallHistory(context, expertId);
+    await seedChatHistory(context, expertId);
+    await seedGroupHistory(context, expertId);
+    await seedWalletHistory(context, expertId);
   });
 }

@@ -12,6 +12,8 @@ const DARK_COLORS = {
   onAccentFill: '#0E1117',
   accentText: '#F5A623',
   success: '#6EBB7A',
+  successFill: '#1F8441',
+  onSuccessFill: '#FFFFFF',
   info: '#7DD3FC',
   danger: '#F27878',
   dangerFill: '#C93434',

@@ -1,4 +1,7 @@
 import type { Expert } from '@gwiji/domain';
+import { CallWatcher } from '../components/calls/CallWatcher';
+import { ChatSync } from '../components/chat/ChatSync';
+import { NotificationSync } from '../components/notifications/NotificationSync';
 import { useExpert } from '../hooks/app/useSession';
 import { useLocaleSync } from '../hooks/profile/useLocaleSync';
 import { ThreadHistoryScreen } from '../screens/inbox/ThreadHistoryScreen';
@@ -11,6 +14,12 @@ import { ThreadScreen } from '../screens/threads/ThreadScreen';
 import { Stack, type StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { accountScreens } from './accountScreens';
+import { callScreens } from './callScreens';
+import { chatScreens } from './chatScreens';
+import { groupScreens } from './groupScreens';
+import { notificationScreens } from './notificationScreens';
+import { walletScreens } from './walletScreens';
 
 function getInitialRouteNames({ status, verifiedAt }: Expert): (keyof StackRoutes)[] {
   if (verifiedAt) return ['Tabs'];
@@ -30,6 +39,7 @@ export function ExpertNavigator() {
         <Stack.Screen name="Verification" component={VerificationScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="Profile" component={ProfilePreviewScreen} />
+        {accountScreens}
         {expert.verifiedAt && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -37,9 +47,17 @@ export function ExpertNavigator() {
             <Stack.Screen name="ThreadHistory" component={ThreadHistoryScreen} />
             <Stack.Screen name="Rates" component={RatesScreen} />
             <Stack.Screen name="Availability" component={AvailabilityScreen} />
+            {callScreens}
+            {chatScreens}
+            {groupScreens}
+            {notificationScreens}
+            {walletScreens}
           </Stack.Group>
         )}
       </Stack.Navigator>
+      <NotificationSync />
+      {expert.verifiedAt && <ChatSync />}
+      {expert.verifiedAt && <CallWatcher />}
     </ThemedNavigationContainer>
   );
 }

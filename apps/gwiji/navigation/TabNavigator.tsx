@@ -6,6 +6,8 @@ import { ThemedIcon, type IconName } from '../components/common/ThemedIcon';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../constants/theme';
 import { useColors } from '../hooks/common/useTheme';
 import { useInboxCounts } from '../hooks/inbox/useThreadLists';
+import { EarningsScreen } from '../screens/earnings/EarningsScreen';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { SettingsAndRatesScreen } from '../screens/settings/SettingsAndRatesScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
@@ -56,6 +58,16 @@ export function TabNavigator() {
         name="Inbox"
         component={InboxScreen}
         options={createTabOptions(t('inbox.title'), 'message-text-outline', 'message-text', inboxBadge)}
+      />
+      <Tab.Screen
+        name="Groups"
+        component={GroupsScreen}
+        options={createTabOptions(t('groups.title'), 'account-group-outline', 'account-group')}
+      />
+      <Tab.Screen
+        name="Earnings"
+        component={EarningsScreen}
+        options={createTabOptions(t('earnings.title'), 'chart-box-outline', 'chart-box')}
       />
       <Tab.Screen
         name="Wallet"

@@ -1,7 +1,9 @@
+import type { CallMedia } from './callMedia';
 import type { FileTransfer } from './fileTransfer';
 import type { FirebaseConnection } from './firebaseConnection';
 import type { LocalDatabase } from './localDatabase';
 import type { NetworkMonitor } from './networkMonitor';
+import type { TextFileSharing } from './textFileSharing';
 import type { TimePicker } from './timePicker';
 
 /** What differs between a release build, the dev entry and the tests. */
@@ -10,5 +12,7 @@ export interface AppServices {
   networkMonitor: NetworkMonitor;
   localDatabase: LocalDatabase;
   fileTransfer: FileTransfer;
+  textFileSharing: TextFileSharing;
+  callMedia: CallMedia;
   TimePicker: TimePicker;
 }

@@ -4,7 +4,9 @@ import { createFirebaseConnection, getDevicePersistence } from './firebaseConnec
 import { getFirebaseSettings } from './firebaseSettings';
 import { createSqliteDatabase } from './localDatabase';
 import { netInfoMonitor } from './networkMonitor';
+import { deviceTextFileSharing } from './textFileSharing';
 import { NativeTimePicker } from './timePicker';
+import { createWebRtcCallMedia } from './webRtcCallMedia';
 
 export function createDeviceServices(): AppServices {
   return {
@@ -12,6 +14,8 @@ export function createDeviceServices(): AppServices {
     networkMonitor: netInfoMonitor,
     localDatabase: createSqliteDatabase(),
     fileTransfer: deviceFileTransfer,
+    textFileSharing: deviceTextFileSharing,
+    callMedia: createWebRtcCallMedia(),
     TimePicker: NativeTimePicker,
   };
 }

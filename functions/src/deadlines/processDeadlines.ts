@@ -1,9 +1,16 @@
 import * as logger from 'firebase-functions/logger';
+import { CALL_DEADLINE_TASKS } from '../calls/callDeadlines';
+import { GROUP_DEADLINE_TASKS } from '../groups/groupDeadlines';
 import { retryDueTransfers } from '../payments/retryDueTransfers';
 import type { ServerServices } from '../services/serverServices';
 import { expireDueQuestions } from '../threads/expireDueQuestions';
 
-const DEADLINE_TASKS = [expireDueQuestions, retryDueTransfers];
+const DEADLINE_TASKS = [
+  expireDueQuestions,
+  ...CALL_DEADLINE_TASKS,
+  ...GROUP_DEADLINE_TASKS,
+  retryDueTransfers,
+];
 
 /** Handles every record whose deadline has passed. Overlapping runs are safe. */
 export async function processDeadlines(services: ServerServices): Promise<void> {

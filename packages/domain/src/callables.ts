@@ -1,10 +1,21 @@
+import type { AccountCallables } from './accounts';
 import type { AuthCallables } from './auth';
+import type { CallCallables } from './calls';
+import type { GroupCallables } from './groups';
 import type { MediaCallables } from './media';
 import type { ProfileCallables } from './profiles';
 import type { ThreadCallables } from './threads';
+import type { WalletCallables } from './wallet';
 
 /** Request and response types of every callable function, by function name. */
-export type Callables = AuthCallables & MediaCallables & ProfileCallables & ThreadCallables;
+export type Callables = AuthCallables &
+  MediaCallables &
+  ProfileCallables &
+  AccountCallables &
+  CallCallables &
+  GroupCallables &
+  WalletCallables &
+  ThreadCallables;
 
 export type CallableName = keyof Callables;
 export type CallableRequest<Name extends CallableName> = Callables[Name]['request'];

@@ -5,14 +5,16 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { createApp } from '../../../apps/gwiji/createApp';
 import { getDevicePersistence } from '../../../apps/gwiji/services/firebaseConnection';
-import { browserFileTransfer } from '../../../dev/app/browserFileTransfer';
 import { createEmulatorFirebase } from '../../../dev/app/emulatorFirebase';
+import { createFakeCallMedia } from '../../../dev/app/fakeCallMedia';
 import { LOOPBACK_HOST } from '../../../dev/environment';
 import { runAction } from '../../../dev/simulator/client';
 import { getStackPorts } from '../../../dev/stackAddresses';
 import { FakeTimePicker } from '../../fakes/FakeTimePicker';
+import { createFakeFileTransfer } from '../../fakes/fileTransfer';
 import { createMemoryDatabase } from '../../fakes/localDatabase';
 import { FakeNetwork } from '../../fakes/network';
+import { createFakeTextFileSharing } from '../../fakes/textFileSharing';
 
 const networks = [];
 
@@ -37,7 +39,9 @@ export async function createDevice() {
   const services = {
     networkMonitor: network,
     localDatabase: await createMemoryDatabase(),
-    fileTransfer: { ...browserFileTransfer },
+    fileTransfer: createFakeFileTransfer(network),
+    textFileSharing: createFakeTextFileSharing(),
+    callMedia: createFakeCallMedia(),
     TimePicker: FakeTimePicker,
   };
 

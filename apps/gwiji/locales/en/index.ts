@@ -1,10 +1,15 @@
 import type { ErrorCode, RefundReason } from '@gwiji/domain';
+import { accounts } from './accounts';
 import { auth } from './auth';
 import { availability } from './availability';
+import { calls } from './calls';
 import { chat } from './chat';
 import { common } from './common';
+import { earnings } from './earnings';
+import { groups } from './groups';
 import { inbox } from './inbox';
 import { media } from './media';
+import { notifications } from './notifications';
 import { payments } from './payments';
 import { profile } from './profile';
 import { settings } from './settings';
@@ -17,6 +22,7 @@ export const en = {
   availability,
   chat,
   common,
+  earnings,
   inbox,
   media,
   payments,
@@ -24,6 +30,10 @@ export const en = {
   settings,
   threads,
   verification,
+  accounts,
+  calls,
+  groups,
+  notifications,
   wallet,
   errors: {
     ...auth.errors,
@@ -33,9 +43,15 @@ export const en = {
     ...media.errors,
     ...payments.errors,
     ...profile.errors,
+    ...accounts.errors,
+    ...calls.errors,
+    ...groups.errors,
+    ...wallet.errors,
     ...threads.errors,
   } satisfies Record<ErrorCode, string>,
   refundReasons: {
+    ...calls.refundReasons,
+    ...groups.refundReasons,
     ...threads.refundReasons,
   } satisfies Record<RefundReason, string>,
 };

@@ -1,4 +1,5 @@
 export const wallet = {
+  errors: {},
   title: 'Wallet',
   balance: 'Balance',
   emptyTitle: 'No transactions yet',

@@ -1,6 +1,7 @@
 import type { wallet as english } from '../en/wallet';
 
 export const wallet: typeof english = {
+  errors: {},
   title: 'Pochi',
   balance: 'Salio',
   emptyTitle: 'Bado hakuna miamala',

@@ -1,8 +1,11 @@
+import type { CallRefundReason } from '../calls';
 import type { AmountBreakdown } from '../common';
+import type { GroupRefundReason } from '../groups';
+import type { QuestionRefundReason } from '../threads';
 
 export type EarningsSource = 'question' | 'call' | 'group';
 export type SettlementState = 'pending' | 'completed' | 'failed';
-export type RefundReason = 'questionDeclined' | 'questionExpired';
+export type RefundReason = QuestionRefundReason | CallRefundReason | GroupRefundReason;
 
 export interface Wallet {
   id: string;

@@ -1,0 +1,3 @@
+export function EarnedCallsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type CallRoutes = { CallSummary: { callId: string } };
+
+export const callScreens = <></>;

@@ -1,0 +1,3 @@
+export type ChatRoutes = Record<never, never>;
+
+export const chatScreens = <></>;

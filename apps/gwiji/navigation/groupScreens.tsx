@@ -1,0 +1,3 @@
+export type GroupRoutes = { Group: { groupId: string; tab?: 'chat' | 'members' | 'requests' } };
+
+export const groupScreens = <></>;

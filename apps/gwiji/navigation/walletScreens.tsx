@@ -1,0 +1,3 @@
+export type WalletRoutes = Record<never, never>;
+
+export const walletScreens = <></>;

@@ -1,0 +1,3 @@
+export type TextFileSharing = object;
+
+export const deviceTextFileSharing: TextFileSharing = {};

@@ -1,0 +1,5 @@
+import type { CallMedia } from './callMedia';
+
+export function createWebRtcCallMedia(): CallMedia {
+  return {};
+}

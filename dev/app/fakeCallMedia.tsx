@@ -1,0 +1,5 @@
+import type { CallMedia } from '@gwiji/app/services/callMedia';
+
+export function createFakeCallMedia(): CallMedia {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { DeadlineTask } from '../deadlines/dueRecords';
+
+export const CALL_DEADLINE_TASKS: DeadlineTask[] = [];

@@ -1,0 +1,3 @@
+export type CallPurchaseDetails = Record<never, never>;
+
+export const CALL_PURCHASE_HANDLERS = {};

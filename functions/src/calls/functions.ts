@@ -1,0 +1,5 @@
+import type { ServerServices } from '../services/serverServices';
+
+export function createCallFunctions(_services: ServerServices) {
+  return {};
+}

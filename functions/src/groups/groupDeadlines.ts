@@ -1,0 +1,3 @@
+import type { DeadlineTask } from '../deadlines/dueRecords';
+
+export const GROUP_DEADLINE_TASKS: DeadlineTask[] = [];

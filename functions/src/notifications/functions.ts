@@ -1,0 +1,5 @@
+import type { ServerServices } from '../services/serverServices';
+
+export function createNotificationFunctions(_services: ServerServices) {
+  return {};
+}

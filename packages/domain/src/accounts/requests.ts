@@ -1,0 +1,1 @@
+export type AccountCallables = Record<never, never>;

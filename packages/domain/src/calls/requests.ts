@@ -1,0 +1,1 @@
+export type CallCallables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type GroupCallables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type WalletCallables = Record<never, never>;

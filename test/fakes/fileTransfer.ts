@@ -1,0 +1,5 @@
+import { browserFileTransfer } from '../../dev/app/browserFileTransfer';
+
+export function createFakeFileTransfer(_network) {
+  return { ...browserFileTransfer };
+}
