@@ -16,6 +16,20 @@ export function toEastAfricaTime(instant: Date): Dayjs {
   return dayjs.utc(instant).add(EAST_AFRICA_OFFSET_HOURS, 'hour');
 }
 
+function fromEastAfricaTime(time: Dayjs): Date {
+  return time.subtract(EAST_AFRICA_OFFSET_HOURS, 'hour').toDate();
+}
+
+/** Returns the East Africa midnight at or before `instant`. */
+export function getStartOfDay(instant: Date): Date {
+  return fromEastAfricaTime(toEastAfricaTime(instant).startOf('day'));
+}
+
+/** Adds East Africa calendar months. A day that the target month lacks becomes its last day. */
+export function addCalendarMonths(instant: Date, monthCount: number): Date {
+  return fromEastAfricaTime(toEastAfricaTime(instant).add(monthCount, 'month'));
+}
+
 /** Returns the East Africa calendar day of `instant` as `YYYY-MM-DD`. */
 export function getDayKey(instant: Date): string {
   return toEastAfricaTime(instant).format('YYYY-MM-DD');

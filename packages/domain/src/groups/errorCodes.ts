@@ -1,1 +1,15 @@
-export const GROUP_ERROR_CODES = [] as const;
+export const GROUP_ERROR_CODES = [
+  'groupNameRequired',
+  'groupSubjectRequired',
+  'groupDescriptionRequired',
+  'groupDescriptionTooLong',
+  'groupPriceOutOfRange',
+  'memberCapOutOfRange',
+  'memberCapBelowOccupancy',
+  'groupLimitReached',
+  'groupArchived',
+  'groupFull',
+  'membershipExists',
+  'membershipRevoked',
+  'membershipNotActive',
+] as const;

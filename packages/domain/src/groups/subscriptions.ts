@@ -1,0 +1,29 @@
+import { addCalendarMonths, addMilliseconds, DAY_MS, getStartOfDay } from '../common';
+import type { AcceptedMembership, Group, Membership, MembershipTotals, PaidPeriod } from './documents';
+
+export const JOIN_RESPONSE_WINDOW_HOURS = 48;
+
+/** Every period counts from `acceptedAt`, so a short month does not move later renewal days. */
+export function calculatePaidPeriod(acceptedAt: Date, paidMonthCount: number): PaidPeriod {
+  const paidUntil = getStartOfDay(addCalendarMonths(acceptedAt, paidMonthCount));
+  return { acceptedAt, paidMonthCount, paidUntil, accessEndsAt: addMilliseconds(paidUntil, DAY_MS) };
+}
+
+/** `firestore.rules` applies the same condition. */
+export function hasGroupAccess(membership: Membership, now: Date): boolean {
+  return membership.state === 'active' && now < membership.accessEndsAt;
+}
+
+export function isRenewing({ renewalState }: AcceptedMembership): boolean {
+  return renewalState === 'scheduled' || renewalState === 'pending';
+}
+
+/** The member cap applies to this count. */
+export function getOccupiedSeatCount({ activeMemberCount, requestCount }: MembershipTotals): number {
+  return activeMemberCount + requestCount;
+}
+
+/** Returns what the expert receives from one renewal of every renewing member. */
+export function getMonthlyNetTzs({ isArchived, renewingNetTzs }: Group): number {
+  return isArchived ? 0 : renewingNetTzs;
+}
