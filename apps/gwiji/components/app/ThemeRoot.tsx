@@ -1,24 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
 import { FONT_FAMILIES, THEME_COLORS, type ThemeName } from '../../constants/theme';
 import { usePreference } from '../../hooks/app/useRuntime';
 import { ThemeNameContext } from '../../hooks/common/useTheme';
 
 function createPaperTheme(themeName: ThemeName): MD3Theme {
-  const baseTheme = themeName === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = THEME_COLORS[themeName];
   return {
-    ...baseTheme,
+    // Paper's Babel plugin cannot resolve MD3DarkTheme, so importing it would bundle every component.
+    ...DefaultTheme,
+    dark: themeName === 'dark',
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accentFill,
       onPrimary: colors.onAccentFill,
       background: colors.background,
