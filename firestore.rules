@@ -96,14 +96,75 @@ service cloud.firestore {
 
     // Chat
 
-    function isValidMessage(message) {
-      return message.keys().hasOnly(['senderId', 'type', 'body', 'sentAt', 'deliveredAt', 'readAt'])
-        && isUser(message.senderId)
-        && message.type == 'text'
-        && isText(message.body, 4000)
+    function hasOnlyMessageKeys(message, typeKeys) {
+      return message.keys().removeAll(typeKeys)
+        .hasOnly(['senderId', 'senderName', 'type', 'body', 'replyTo', 'sentAt', 'deliveredAt', 'readAt']);
+    }
+
+    function isValidMedia(message, contentTypePattern, maxMegabytes, typeKeys) {
+      return hasOnlyMessageKeys(message, typeKeys.concat(['mediaUrl', 'contentType', 'sizeBytes']))
+        && (message.body == '' || isText(message.body, 4000))
+        && message.contentType.matches(contentTypePattern)
+        && isIntegerInRange(message.sizeBytes, 1, maxMegabytes * 1024 * 1024);
+    }
+
+    function isValidVoiceNote(message) {
+      return message.type == 'voice'
+        && isValidMedia(message, 'audio/mp4', 25, ['durationSec', 'waveform'])
+        && isIntegerInRange(message.durationSec, 1, 180)
+        && message.get('waveform', '').matches('[0-9]{0,28}');
+    }
+
+    function isValidPhoto(message) {
+      return message.type == 'photo'
+        && isValidMedia(message, 'image/(jpeg|png)', 25, ['widthPx', 'heightPx'])
+        && isIntegerInRange(message.get('widthPx', 1), 1, 1600)
+        && isIntegerInRange(message.get('heightPx', 1), 1, 1600);
+    }
+
+    function isValidClip(message) {
+      return message.type == 'clip'
+        && isValidMedia(message, 'video/(mp4|quicktime|3gpp|webm)', 150, ['durationSec'])
+        && isIntegerInRange(message.durationSec, 1, 60);
+    }
+
+    function isValidFile(message) {
+      return message.type == 'file'
+        && isValidMedia(message, '[a-z]{1,20}/[A-Za-z0-9_.+-]{1,100}', 25, ['fileName'])
+        && isText(message.fileName, 255);
+    }
+
+    function isValidContent(message, scope, chatId) {
+      return message.type in ['text', 'announcement']
+        ? hasOnlyMessageKeys(message, []) && isText(message.body, 4000)
+        : isObjectPath(message.mediaUrl, scope, chatId)
+          && (isValidVoiceNote(message) || isValidPhoto(message) || isValidClip(message) || isValidFile(message));
+    }
+
+    // A quote repeats fields of a message in the same chat. The expert's queued reply survives its deletion.
+    function isValidQuote(quote, scope, chatId) {
+      let original = get(/databases/$(database)/documents/$(scope)/$(chatId)/messages/$(quote.id)).data;
+      return quote.keys().hasAll(['senderId', 'type', 'body'])
+        && quote.keys().hasOnly(['id', 'senderId', 'senderName', 'type', 'body', 'durationSec', 'fileName'])
+        && (quote.diff(original).unchangedKeys().hasAll(quote.keys().removeAll(['id']))
+          || ('deletedAt' in original && hasRole('expert')));
+    }
+
+    function isValidMessage(message, scope, chatId) {
+      return isUser(message.senderId)
         && message.sentAt == request.time
         && message.deliveredAt == null
-        && message.readAt == null;
+        && message.readAt == null
+        && isValidContent(message, scope, chatId)
+        && (!('replyTo' in message) || isValidQuote(message.replyTo, scope, chatId));
+    }
+
+    function isValidTypingStatus(status) {
+      return status.keys().hasOnly(['typedAt', 'senderName']) && status.typedAt == request.time;
+    }
+
+    function hasSenderName() {
+      return 'senderName' in request.resource.data;
     }
 
     // A cursor position never moves back and never lies in the future.
@@ -121,6 +182,17 @@ service cloud.firestore {
         && isValidCursorField(cursor, 'readUpTo');
     }
 
+    function isValidSavedReply(reply) {
+      return reply.keys().hasOnly(['expertId', 'body']) && isExpert(reply.expertId) && isText(reply.body, 4000);
+    }
+
+    match /savedReplies/{replyId} {
+      allow read: if isUser(resource.data.expertId);
+      allow create: if isValidSavedReply(request.resource.data);
+      allow update: if isUser(resource.data.expertId) && isValidSavedReply(request.resource.data);
+      allow delete: if isUser(resource.data.expertId);
+    }
+
     // Threads
 
     function getThread(threadId) {
@@ -129,6 +201,7 @@ service cloud.firestore {
 
     function canPostInThread(thread) {
       return isParticipant(thread)
+        && !hasSenderName()
         && (thread.state == 'active' || (thread.state == 'awaitingReply' && request.time < thread.replyDeadlineAt));
     }
 
@@ -137,7 +210,15 @@ service cloud.firestore {
 
       match /messages/{messageId} {
         allow read: if isParticipant(getThread(threadId));
-        allow create: if canPostInThread(getThread(threadId)) && isValidMessage(request.resource.data);
+        allow create: if canPostInThread(getThread(threadId))
+          && request.resource.data.type in ['text', 'voice', 'photo', 'clip']
+          && isValidMessage(request.resource.data, 'threads', threadId);
+      }
+
+      match /typing/{uid} {
+        allow read: if isParticipant(getThread(threadId));
+        allow create, update: if isUser(uid) && canPostInThread(getThread(threadId))
+          && isValidTypingStatus(request.resource.data);
       }
 
       match /readCursors/{uid} {
@@ -154,10 +235,12 @@ service cloud.firestore {
     }
 
     function isValidSignal(signal) {
-      return signal.keys().hasOnly(['senderId', 'payload', 'sentAt'])
+      return signal.keys().hasOnly(['senderId', 'payload', 'sentAt', 'expiresAt'])
         && isUser(signal.senderId)
         && isText(signal.payload, 32000)
-        && signal.sentAt == request.time;
+        && signal.sentAt == request.time
+        && signal.expiresAt is timestamp
+        && signal.expiresAt <= request.time + duration.value(2, 'd');
     }
 
     match /calls/{callId} {
@@ -176,14 +259,53 @@ service cloud.firestore {
 
     // Groups
 
+    function getGroup(groupId) {
+      return get(/databases/$(database)/documents/groups/$(groupId)).data;
+    }
+
+    function getOwnMembership(groupId) {
+      return get(/databases/$(database)/documents/memberships/$(groupId + '_' + request.auth.uid)).data;
+    }
+
+    function isGroupOwner(groupId) {
+      return isUser(getGroup(groupId).expertId);
+    }
+
     function isActiveMember(groupId) {
-      let membership = get(/databases/$(database)/documents/memberships/$(groupId + '_' + request.auth.uid)).data;
+      let membership = getOwnMembership(groupId);
       return membership.state == 'active' && request.time < membership.accessEndsAt;
+    }
+
+    // A member writes under the name on the membership; the owner writes under none.
+    function canPostInGroup(groupId) {
+      return isGroupOwner(groupId)
+        ? !hasSenderName()
+        : isActiveMember(groupId)
+          && !getGroup(groupId).get('isAnnouncementsOnly', false)
+          && request.resource.data.senderName == getOwnMembership(groupId).studentName;
     }
 
     match /groups/{groupId} {
       allow read: if isUser(resource.data.expertId);
       allow get: if isActiveMember(groupId);
+
+      match /messages/{messageId} {
+        allow read: if isGroupOwner(groupId) || isActiveMember(groupId);
+        allow create: if canPostInGroup(groupId)
+          && (request.resource.data.type != 'announcement' || isGroupOwner(groupId))
+          && isValidMessage(request.resource.data, 'groups', groupId);
+      }
+
+      match /typing/{uid} {
+        allow read: if isGroupOwner(groupId) || isActiveMember(groupId);
+        allow create, update: if isUser(uid) && canPostInGroup(groupId) && isValidTypingStatus(request.resource.data);
+      }
+
+      match /readCursors/{uid} {
+        allow read: if isGroupOwner(groupId) || isUser(uid);
+        allow create, update: if isUser(uid) && (isGroupOwner(groupId) || isActiveMember(groupId))
+          && isValidReadCursor(request.resource.data);
+      }
     }
 
     match /memberships/{membershipId} {

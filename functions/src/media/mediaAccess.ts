@@ -1,5 +1,6 @@
 import { isThreadFinished, type MediaDirectory, type Role } from '@gwiji/domain';
 import type { Firestore } from 'firebase-admin/firestore';
+import { getGroupMediaAccess } from '../groups/groupMediaAccess';
 import { getStudentCollection } from '../payments/students';
 import { getExpertCollection } from '../profiles/experts';
 import { getThreadCollection } from '../threads/threads';
@@ -39,6 +40,7 @@ export async function getMediaAccess(
   firestore: Firestore,
   caller: Caller,
   { scope, ownerId }: MediaDirectory,
+  now: Date,
 ): Promise<MediaAccess> {
   switch (scope) {
     case 'credentials':
@@ -47,5 +49,7 @@ export async function getMediaAccess(
       return getProfilePhotoAccess(firestore, caller, ownerId);
     case 'threads':
       return getThreadAccess(firestore, caller, ownerId);
+    case 'groups':
+      return getGroupMediaAccess(firestore, caller, ownerId, now);
   }
 }

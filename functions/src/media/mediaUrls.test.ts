@@ -1,12 +1,15 @@
 import {
   createUploadUrlRequestSchema,
   getDownloadUrlsRequestSchema,
+  MAX_CLIP_BYTES,
   MAX_FILE_BYTES,
   parseOrThrow,
 } from '@gwiji/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createSubmittedExpert, createVerifiedExpert } from '../../../test/support/experts';
+import { createPaidQuestion } from '../../../test/support/questions';
 import { createTestServices } from '../../../test/support/testServices';
+import { declineQuestion } from '../threads/declineQuestion';
 import { createUploadUrl, getDownloadUrls } from './mediaUrls';
 
 const UPLOAD = { scope: 'credentials', ownerId: 'owner', contentType: 'application/pdf', sizeBytes: 1_000 };
@@ -36,10 +39,46 @@ describe('createUploadUrl', () => {
 
   it.each([
     [{ sizeBytes: MAX_FILE_BYTES + 1 }, 'fileTooLarge'],
+    [{ scope: 'threads', contentType: 'video/mp4', sizeBytes: MAX_CLIP_BYTES + 1 }, 'clipTooLarge'],
     [{ sizeBytes: 0 }, 'fileEmpty'],
+    [{ scope: 'threads' }, 'fileTypeUnsupported'],
+    [{ scope: 'groups', contentType: 'text/plain\r\nx-other: 1' }, 'fileTypeUnsupported'],
     [{ contentType: 'text/html' }, 'fileTypeUnsupported'],
   ])('refuses %j with %s', (overrides, errorCode) => {
     expect(() => parseOrThrow(createUploadUrlRequestSchema, { ...UPLOAD, ...overrides })).toThrow(errorCode);
+  });
+});
+
+describe('the media of a thread', () => {
+  let expertId;
+  let studentId;
+  let threadId;
+
+  beforeEach(async () => {
+    expertId = await createVerifiedExpert(services);
+    ({ studentId, threadId } = await createPaidQuestion(services, expertId));
+  });
+
+  const requestUpload = (callerId) =>
+    createUploadUrl(services, callerId, { ...UPLOAD, scope: 'threads', ownerId: threadId }, 'student');
+
+  it('is downloaded by its participants', async () => {
+    expect(await canDownload(expertId, 'expert', `threads/${threadId}/object`)).toBe(true);
+    expect(await canDownload(studentId, 'student', `threads/${threadId}/object`)).toBe(true);
+  });
+
+  it.each(['expert', 'student', 'reviewer'])('is withheld from any other %s', async (role) => {
+    expect(await canDownload('other', role, `threads/${threadId}/object`)).toBe(false);
+  });
+
+  it('takes no upload from another student', async () => {
+    await expect(requestUpload('other')).rejects.toMatchObject({ errorCode: 'forbidden' });
+  });
+
+  it('takes no upload after the thread has ended', async () => {
+    await declineQuestion(services, expertId, { threadId, reason: 'Not my field' });
+
+    await expect(requestUpload(studentId)).rejects.toMatchObject({ errorCode: 'forbidden' });
   });
 });
 

@@ -13,12 +13,12 @@ import { getMediaAccess } from './mediaAccess';
 
 /** The server names each object, so a caller cannot replace a file that was reviewed or sent. */
 export async function createUploadUrl(
-  { firestore, mediaStore }: ServerServices,
+  { firestore, mediaStore, clock }: ServerServices,
   callerId: string,
   { contentType, sizeBytes, ...directory }: CreateUploadUrlRequest,
   role: Role,
 ): Promise<CallableResponse<'createUploadUrl'>> {
-  const access = await getMediaAccess(firestore, { id: callerId, role }, directory);
+  const access = await getMediaAccess(firestore, { id: callerId, role }, directory, clock.getNow());
   if (access !== 'write') {
     throw new DomainError(
       'forbidden',
@@ -30,14 +30,15 @@ export async function createUploadUrl(
 }
 
 export async function getDownloadUrls(
-  { firestore, mediaStore }: ServerServices,
+  { firestore, mediaStore, clock }: ServerServices,
   callerId: string,
   { objectPaths }: GetDownloadUrlsRequest,
   role: Role,
 ): Promise<CallableResponse<'getDownloadUrls'>> {
   const urls = await Promise.all(
     objectPaths.map(async (objectPath) => {
-      const access = await getMediaAccess(firestore, { id: callerId, role }, getMediaDirectory(objectPath));
+      const directory = getMediaDirectory(objectPath);
+      const access = await getMediaAccess(firestore, { id: callerId, role }, directory, clock.getNow());
       return access === 'none' ? null : mediaStore.createDownloadUrl(objectPath);
     }),
   );

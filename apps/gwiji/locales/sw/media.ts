@@ -1,4 +1,4 @@
-import { MAX_FILE_MEGABYTES } from '@gwiji/domain';
+import { MAX_CLIP_MEGABYTES, MAX_CLIP_SECONDS, MAX_FILE_MEGABYTES } from '@gwiji/domain';
 import type { media as english } from '../en/media';
 
 export const media: typeof english = {
@@ -11,12 +11,24 @@ export const media: typeof english = {
       title: 'Ruhusu maikrofoni',
       body: 'Gwiji inahitaji maikrofoni kwa ujumbe wa sauti na simu. Iwashe kwenye mipangilio ya simu yako.',
     },
+    photos: {
+      title: 'Ruhusu picha zako',
+      body: 'Gwiji inahitaji ruhusa ya picha ili kutumia zile unazochagua. Iwashe kwenye mipangilio ya simu yako.',
+    },
   },
   errors: {
     fileEmpty: 'Faili hilo ni tupu. Chagua jingine.',
     fileTooLarge: `Faili hilo linazidi MB ${MAX_FILE_MEGABYTES}. Chagua dogo zaidi.`,
     fileTypeUnsupported: 'Aina hiyo ya faili haitumiki hapa.',
     fileMissing: 'Kuna faili linakosekana. Liongeze tena.',
+    fileNotOpened: 'Hakuna programu kwenye simu hii inayoweza kufungua faili hili.',
+    clipTooLong: `Video hiyo inazidi sekunde ${MAX_CLIP_SECONDS}. Ipunguze au uchague nyingine.`,
+    clipTooLarge: `Video hiyo inazidi MB ${MAX_CLIP_MEGABYTES}. Chagua ndogo zaidi.`,
+    recordingEmpty: 'Hakuna kilichorekodiwa. Ongea kwa angalau sekunde moja kisha ujaribu tena.',
+    recordingFailed: 'Maikrofoni imeshindwa kurekodi. Kata simu yoyote inayoitumia kisha ujaribu tena.',
+    playbackFailed: 'Simu hii haiwezi kucheza rekodi hii.',
     uploadFailed: 'Upakiaji umeshindikana. Kagua mtandao wako kisha ujaribu tena.',
+    uploadCancelled: 'Haujatumwa: umeghairi upakiaji.',
+    downloadFailed: 'Upakuaji umeshindikana. Kagua mtandao wako kisha ujaribu tena.',
   },
 };

@@ -2,5 +2,6 @@ export const CHAT_ERROR_CODES = [
   'messageEmpty',
   'messageTooLong',
   'messageRefused',
+  'savedReplyLimitReached',
   'localStorageFailed',
 ] as const;

@@ -3,5 +3,13 @@ export const MEDIA_ERROR_CODES = [
   'fileTooLarge',
   'fileTypeUnsupported',
   'fileMissing',
+  'fileNotOpened',
+  'clipTooLong',
+  'clipTooLarge',
+  'recordingEmpty',
+  'recordingFailed',
+  'playbackFailed',
   'uploadFailed',
+  'uploadCancelled',
+  'downloadFailed',
 ] as const;

@@ -1,3 +1,4 @@
+export * from './contentTypes';
 export * from './limits';
 export * from './objectPaths';
 export * from './requests';

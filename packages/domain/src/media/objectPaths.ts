@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MEDIA_SCOPES = ['profilePhotos', 'credentials', 'threads'] as const;
+const MEDIA_SCOPES = ['profilePhotos', 'credentials', 'threads', 'groups'] as const;
 export type MediaScope = (typeof MEDIA_SCOPES)[number];
 
 /** The first two segments of an object path `{scope}/{ownerId}/{fileId}`. They decide who has access. */
@@ -19,9 +19,9 @@ export function buildObjectPath({ scope, ownerId }: MediaDirectory, fileId: stri
   return `${scope}/${ownerId}/${fileId}`;
 }
 
-/** Returns the directory of an `objectPath` that satisfies `objectPathSchema`. */
-export function getMediaDirectory(objectPath: string): MediaDirectory {
-  const [scope, ownerId = ''] = objectPath.split('/');
+/** Returns the directory of `path`, which is a chat path or satisfies `objectPathSchema`. */
+export function getMediaDirectory(path: string): MediaDirectory {
+  const [scope, ownerId = ''] = path.split('/');
   return { scope: mediaScopeSchema.parse(scope), ownerId };
 }
 

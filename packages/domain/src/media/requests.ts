@@ -1,27 +1,25 @@
 import { z } from 'zod';
 import { documentIdSchema } from '../common';
-import { MAX_DOWNLOAD_URL_COUNT, MAX_FILE_BYTES } from './limits';
-import { mediaScopeSchema, objectPathSchema, type MediaScope } from './objectPaths';
+import { isContentTypeAllowed } from './contentTypes';
+import { MAX_CLIP_BYTES, MAX_DOWNLOAD_URL_COUNT, MAX_FILE_BYTES } from './limits';
+import { mediaScopeSchema, objectPathSchema } from './objectPaths';
 
-const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png'];
-
-const ALLOWED_CONTENT_TYPES: Record<MediaScope, string[]> = {
-  profilePhotos: IMAGE_CONTENT_TYPES,
-  credentials: [...IMAGE_CONTENT_TYPES, 'application/pdf'],
-  threads: IMAGE_CONTENT_TYPES,
-};
+export const fileSizeSchema = z.int().min(1, 'fileEmpty').max(MAX_FILE_BYTES, 'fileTooLarge');
+export const clipSizeSchema = z.int().min(1, 'fileEmpty').max(MAX_CLIP_BYTES, 'clipTooLarge');
 
 export const createUploadUrlRequestSchema = z
   .object({
     scope: mediaScopeSchema,
     ownerId: documentIdSchema,
     contentType: z.string(),
-    sizeBytes: z.int().min(1, 'fileEmpty').max(MAX_FILE_BYTES, 'fileTooLarge'),
+    sizeBytes: z.int(),
   })
-  .refine(
-    ({ scope, contentType }) => ALLOWED_CONTENT_TYPES[scope].includes(contentType),
-    'fileTypeUnsupported',
-  );
+  .superRefine(({ contentType, sizeBytes }, context) => {
+    const sizeSchema = contentType.startsWith('video/') ? clipSizeSchema : fileSizeSchema;
+    const issue = sizeSchema.safeParse(sizeBytes).error?.issues[0];
+    if (issue) context.addIssue({ code: 'custom', path: ['sizeBytes'], message: issue.message });
+  })
+  .refine(({ scope, contentType }) => isContentTypeAllowed(scope, contentType), 'fileTypeUnsupported');
 export type CreateUploadUrlRequest = z.output<typeof createUploadUrlRequestSchema>;
 
 /** The target of one HTTP PUT. The request must carry every entry of `headers`. */
