@@ -1,3 +1,13 @@
-export type GroupPurchaseDetails = Record<never, never>;
+import { membershipPurchaseHandler } from './membershipPurchase';
+import { renewalPurchaseHandler, type Renewal } from './renewalPurchase';
 
-export const GROUP_PURCHASE_HANDLERS = {};
+/** The `refId` of both kinds is the group id. */
+export interface GroupPurchaseDetails {
+  membership: null;
+  renewal: Renewal;
+}
+
+export const GROUP_PURCHASE_HANDLERS = {
+  membership: membershipPurchaseHandler,
+  renewal: renewalPurchaseHandler,
+};

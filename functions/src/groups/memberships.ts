@@ -1,6 +1,12 @@
 // The only module that writes `memberships`. A membership and the totals of its group change in one
 // transaction that has read the membership, so an increment is never applied twice.
-import { DomainError, isRenewing, type Membership, type MembershipTotals } from '@gwiji/domain';
+import {
+  DomainError,
+  isRenewing,
+  type AcceptedMembership,
+  type Membership,
+  type MembershipTotals,
+} from '@gwiji/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { defineCollection, getDataOrThrow } from '../runtime/collections';
 import type { TransactionContext } from '../runtime/transaction';
@@ -36,6 +42,12 @@ export async function getOwnedMembership(
   if (membership.expertId !== expertId)
     throw new DomainError('forbidden', `Membership ${membershipId} does not belong to expert ${expertId}.`);
   return membership;
+}
+
+export function assertActive(membership: Membership): asserts membership is AcceptedMembership {
+  const { id, state } = membership;
+  if (state !== 'active')
+    throw new DomainError('membershipNotActive', `Membership ${id} has state ${state}; expected active.`);
 }
 
 function getNextDeadline(membership: Membership): Date | null {

@@ -1,4 +1,5 @@
-import type { PublicProfile } from '@gwiji/domain';
+import type { Group, GroupListing, PublicProfile } from '@gwiji/domain';
+import { getOpenGroups } from '../groups/groups';
 import { defineCollection } from '../runtime/collections';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
@@ -12,6 +13,11 @@ export function deletePublicProfile({ firestore, transaction }: TransactionConte
   transaction.delete(getPublicProfileCollection(firestore).doc(expertId));
 }
 
+function createGroupListing(group: Group): GroupListing {
+  const { id, name, subject, description, icon, monthlyPriceTzs, memberCap } = group;
+  return { id, name, subject, description, icon, monthlyPriceTzs, memberCap };
+}
+
 /** Recomputes the public profile from current data, so repeated or reordered calls are harmless. */
 export function syncPublicProfile(services: ServerServices, expertId: string): Promise<void> {
   return runTransaction(services, async (context) => {
@@ -19,9 +25,10 @@ export function syncPublicProfile(services: ServerServices, expertId: string): P
     const expert = (await transaction.get(getExpertCollection(firestore).doc(expertId))).data();
     if (expert?.status !== 'verified') return deletePublicProfile(context, expertId);
 
-    const [credentials, slots] = await Promise.all([
+    const [credentials, slots, groups] = await Promise.all([
       getCredentials(context, expertId),
       getSlots(context, expertId),
+      getOpenGroups(context, expertId),
     ]);
     transaction.set(getPublicProfileCollection(firestore).doc(expertId), {
       id: expertId,
@@ -36,6 +43,7 @@ export function syncPublicProfile(services: ServerServices, expertId: string): P
       bookingsPaused: expert.bookingsPaused,
       credentials: credentials.map(({ title, institution, year }) => ({ title, institution, year })),
       slots,
+      groups: groups.map(createGroupListing),
     });
   });
 }

@@ -49,6 +49,7 @@ describe('reviewExpert', () => {
       minCallMinutes: 10,
       bookingsPaused: false,
       slots: ALWAYS_OPEN_SLOTS,
+      groups: [],
     });
   });
 

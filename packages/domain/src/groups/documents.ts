@@ -75,10 +75,16 @@ interface MembershipBase extends StudentSummary {
   searchPrefixes: string[];
 }
 
-export interface UnacceptedMembership extends MembershipBase, Record<keyof PaidPeriod, null> {
-  state: 'requested' | 'removed';
-  renewalState: null;
-  endReason: GroupRefundReason | null;
+type UnacceptedMembership = MembershipBase & Record<keyof PaidPeriod | 'renewalState', null>;
+
+export interface JoinRequest extends UnacceptedMembership {
+  state: 'requested';
+  endReason: null;
+}
+
+export interface RefundedRequest extends UnacceptedMembership {
+  state: 'removed';
+  endReason: GroupRefundReason;
 }
 
 export interface AcceptedMembership extends MembershipBase, PaidPeriod {
@@ -87,7 +93,7 @@ export interface AcceptedMembership extends MembershipBase, PaidPeriod {
   endReason: 'removedByExpert' | null;
 }
 
-export type Membership = UnacceptedMembership | AcceptedMembership;
+export type Membership = JoinRequest | RefundedRequest | AcceptedMembership;
 
 export function getMembershipId(groupId: string, studentId: string): string {
   return `${groupId}_${studentId}`;

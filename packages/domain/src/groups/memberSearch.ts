@@ -29,3 +29,10 @@ export function createNameIndex(studentName: string): { sortName: string; search
   const terms = getSearchTerms(studentName);
   return { sortName: terms.join(' '), searchPrefixes: [...new Set(terms.flatMap(getPrefixes))] };
 }
+
+export function matchesSearchTerms(
+  { searchPrefixes }: { searchPrefixes: string[] },
+  terms: string[],
+): boolean {
+  return terms.every((term) => searchPrefixes.includes(term));
+}

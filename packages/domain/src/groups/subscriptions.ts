@@ -18,6 +18,11 @@ export function isRenewing({ renewalState }: AcceptedMembership): boolean {
   return renewalState === 'scheduled' || renewalState === 'pending';
 }
 
+/** A scheduled renewal is attempted first, however late the deadline handler runs. */
+export function isLapseDue({ renewalState, accessEndsAt }: AcceptedMembership, now: Date): boolean {
+  return renewalState !== 'scheduled' && now >= accessEndsAt;
+}
+
 /** The member cap applies to this count. */
 export function getOccupiedSeatCount({ activeMemberCount, requestCount }: MembershipTotals): number {
   return activeMemberCount + requestCount;

@@ -1,5 +1,6 @@
 import type { AvailabilitySlot } from '../availability';
 import type { Locale } from '../common';
+import type { GroupListing } from '../groups';
 import type { Discipline } from './disciplines';
 import type { Rates } from './rates';
 
@@ -52,4 +53,6 @@ export interface PublicProfile
   verified: true;
   credentials: Pick<Credential, 'title' | 'institution' | 'year'>[];
   slots: AvailabilitySlot[];
+  /** The groups that are not archived. */
+  groups: GroupListing[];
 }
