@@ -1,23 +1,44 @@
+const englishTexts = require('./locales/en/permissions.json');
+const swahiliTexts = require('./locales/sw/permissions.json');
+const { version } = require('./package.json');
+
+const APP_IDENTIFIER = 'tz.gwiji.expert';
+const BUILD_NUMBER = 1;
 const BACKGROUND_COLOR = '#0E1117';
+const ACCENT_COLOR = '#F5A623';
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Gwiji',
   slug: 'gwiji',
-  version: '0.1.0',
+  version,
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
+  // Paths are absolute because the dev workspace extends this config.
   icon: require.resolve('./assets/icon.png'),
+  locales: { en: { ios: englishTexts }, sw: { ios: swahiliTexts } },
   android: {
-    package: 'tz.gwiji.expert',
+    package: APP_IDENTIFIER,
+    versionCode: BUILD_NUMBER,
+    // Gives the build a native push token. Without it the app shows only its own notifications.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundColor: BACKGROUND_COLOR,
     },
+    // A backup would copy the sign-in, cached chats and unsent messages to another phone.
+    allowBackup: false,
+    // Expo's template and the WebRTC plugin request it; Gwiji never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  ios: { bundleIdentifier: 'tz.gwiji.expert' },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: String(BUILD_NUMBER),
+    // Without the audio mode, iOS suspends a call when the app leaves the screen.
+    infoPlist: { ...englishTexts, UIBackgroundModes: ['audio'] },
+  },
   plugins: [
     [
       'expo-splash-screen',
@@ -27,15 +48,12 @@ module.exports = {
         backgroundColor: BACKGROUND_COLOR,
       },
     ],
+    ['expo-notifications', { icon: require.resolve('./assets/notification-icon.png'), color: ACCENT_COLOR }],
     ['expo-localization', { supportedLocales: ['en', 'sw'] }],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: 'Gwiji uses the camera for your profile photo and documents.',
-        photosPermission: 'Gwiji uses the photos that you choose for your profile and documents.',
-      },
-    ],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    'expo-image-picker',
     'expo-sqlite',
+    '@config-plugins/react-native-webrtc',
   ],
   extra: {
     FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
