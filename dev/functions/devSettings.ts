@@ -11,6 +11,9 @@ export function getDevSetting(name: SettingName): string {
     SIGN_IN_CODE_SECRET: 'dev-sign-in-code-secret',
     PAYMENTS_SECRET: 'dev-payments-secret',
     SMS_SECRET: 'dev-sms-secret',
+    // The dev stack has no relay.
+    TURN_URLS: '',
+    TURN_SECRET: 'dev-turn-secret',
   };
   return settings[name];
 }

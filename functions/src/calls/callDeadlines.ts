@@ -1,3 +1,19 @@
-import type { DeadlineTask } from '../deadlines/dueRecords';
+import type { Call } from '@gwiji/domain';
+import { processDueRecords, type DeadlineTask } from '../deadlines/dueRecords';
+import type { ServerServices } from '../services/serverServices';
+import { getCallCollection } from './calls';
+import { changeCall } from './changeCall';
 
-export const CALL_DEADLINE_TASKS: DeadlineTask[] = [];
+/** Settles each call that no request has settled since its deadline. */
+function settleDueCalls(services: ServerServices): Promise<void> {
+  return processDueRecords<Call>({
+    query: getCallCollection(services.firestore),
+    deadlineField: 'deadlineAt',
+    now: services.clock.getNow(),
+    async processRecord({ id, expertId }) {
+      await changeCall(services, expertId, id, (_context, call) => ({ call }));
+    },
+  });
+}
+
+export const CALL_DEADLINE_TASKS: DeadlineTask[] = [settleDueCalls];

@@ -1,1 +1,17 @@
-export const CALL_ERROR_CODES = [] as const;
+export const CALL_ERROR_CODES = [
+  'callTooShort',
+  'callTooLong',
+  'callTimePassed',
+  'callTooFarAhead',
+  'callOverlap',
+  'callNotDue',
+  'callNotRinging',
+  'callNotLive',
+  'callAlreadyLive',
+  'callFinished',
+  'extensionOutOfRange',
+  'extensionTooEarly',
+  'extensionAlreadyOpen',
+  'extensionNotPaid',
+  'extensionClosed',
+] as const;

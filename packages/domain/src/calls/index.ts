@@ -1,2 +1,5 @@
-export * from './requests';
 export * from './documents';
+export * from './requests';
+export * from './settlement';
+export * from './signals';
+export * from './timing';
