@@ -21,6 +21,9 @@ describe.each([
   ['wallets/owner', ['owner']],
   ['walletTxns/row', ['owner']],
   ['earningsTotals/owner_2027-01', ['owner']],
+  ['payoutMethods/method', ['owner']],
+  ['payoutTokens/method', []],
+  ['destinationLookups/owner', []],
   ['paymentTransfers/transfer', []],
   ['signInCodes/code', []],
   ['signInContacts/contact', []],
@@ -43,7 +46,7 @@ describe.each([
   });
 });
 
-describe.each(['threads', 'walletTxns', 'earningsTotals'])('collection %s', (path) => {
+describe.each(['threads', 'walletTxns', 'earningsTotals', 'payoutMethods'])('collection %s', (path) => {
   it("lists an expert's documents for that expert only", async () => {
     expect(await getAllowedActors(listOwnerDocuments(path))).toEqual(['owner']);
   });

@@ -11,10 +11,11 @@ export function signPaymentEvent(services, event) {
   };
 }
 
+export function deliverPaymentEvent(services, event) {
+  return handlePaymentEvent(services, signPaymentEvent(services, event));
+}
+
 /** Settles a transfer at the fake gateway and delivers its callback. */
 export function settleAtGateway(services, transferId, state) {
-  return handlePaymentEvent(
-    services,
-    signPaymentEvent(services, services.paymentsGateway.settleTransfer(transferId, state)),
-  );
+  return deliverPaymentEvent(services, services.paymentsGateway.settleTransfer(transferId, state));
 }

@@ -10,6 +10,7 @@ const STORAGE_KEY = 'gwiji.preferences';
 export interface Preferences {
   themeName: ThemeName;
   locale: Locale;
+  isBalanceHidden: boolean;
   /** The uid that the Auth SDK last reported. */
   lastUserId: string | null;
 }
@@ -20,6 +21,7 @@ export function createPreferenceStore(): PreferenceStore {
   const store = createStore<Preferences>(() => ({
     themeName: 'dark',
     locale: getLocales()[0].languageCode === 'sw' ? 'sw' : 'en',
+    isBalanceHidden: false,
     lastUserId: null,
   }));
   store.subscribe((preferences) => {

@@ -1,4 +1,4 @@
-import { DomainError, type PurchaseResponse, type StudentSummary } from '@gwiji/domain';
+import type { PurchaseResponse, StudentSummary } from '@gwiji/domain';
 import { getDataOrThrow } from '../runtime/collections';
 import { calculateSha256 } from '../runtime/digests';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
@@ -6,6 +6,7 @@ import type { ServerServices } from '../services/serverServices';
 import { executeTransfer } from './executeTransfer';
 import { getPlatformConfig } from './platformConfig';
 import type { PurchaseKind } from './purchaseKinds';
+import { assertSameRequest, calculateRequestHash } from './requestHashes';
 import { getStudentSummary } from './students';
 import {
   assertCredit,
@@ -43,7 +44,6 @@ export async function executePurchase<Kind extends PurchaseKind>(
 ): Promise<PurchaseResponse> {
   const paymentId = getPaymentId(studentId, request.requestId);
   const reference = getTransferCollection(services.firestore).doc(paymentId);
-  const requestHash = calculateSha256(JSON.stringify(request));
 
   const transfer = await runTransaction(services, async (context) => {
     const existingTransfer = (await context.transaction.get(reference)).data();
@@ -59,19 +59,13 @@ export async function executePurchase<Kind extends PurchaseKind>(
       id: paymentId,
       operation: 'credit',
       student,
-      requestHash,
+      requestHash: calculateRequestHash(request),
       feeBasisPoints,
       isFulfilled: false,
       refundedTzs: 0,
     });
   });
-  assertCredit(transfer);
-  if (transfer.requestHash !== requestHash) {
-    throw new DomainError(
-      'requestIdReused',
-      `requestId ${request.requestId} belongs to a different request.`,
-    );
-  }
+  assertSameRequest(transfer, request);
 
   await executeTransfer(services, transfer);
 

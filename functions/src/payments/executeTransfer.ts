@@ -16,6 +16,8 @@ function sendToGateway(gateway: PaymentsGateway, transfer: PaymentTransfer): Pro
         studentId: transfer.studentId,
         paymentId: transfer.paymentId,
       });
+    case 'payout':
+      return gateway.payout({ transferId, expertId, amountTzs, destinationToken: transfer.destinationToken });
   }
 }
 

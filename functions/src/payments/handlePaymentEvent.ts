@@ -1,52 +1,47 @@
-import { documentIdSchema } from '@gwiji/domain';
 import * as logger from 'firebase-functions/logger';
-import { z } from 'zod';
-import { transferResultSchema } from '../services/paymentsGateway';
 import type { ServerServices } from '../services/serverServices';
 import { isSignatureValid, type SignedMessage } from '../services/signedHttp';
+import { applyTopUpEvent } from '../wallet/applyTopUpEvent';
 import { applyTransferResult } from './executeTransfer';
+import {
+  parsePaymentEvent,
+  STATUS_BY_EVENT_RESULT,
+  type PaymentEventResult,
+  type TransferEvent,
+} from './paymentEvents';
 import { getTransferCollection } from './transfers';
 
-const paymentEventSchema = transferResultSchema.extend({
-  type: z.literal('transfer'),
-  transferId: documentIdSchema,
-  amountTzs: z.int().positive(),
-});
-export type PaymentEvent = z.output<typeof paymentEventSchema>;
+async function applyTransferEvent(
+  services: ServerServices,
+  event: TransferEvent,
+): Promise<PaymentEventResult> {
+  const transfer = (await getTransferCollection(services.firestore).doc(event.transferId).get()).data();
+  if (!transfer) return 'unknownTransfer';
+  if (transfer.amountTzs !== event.amountTzs) {
+    logger.error(
+      `Event for transfer ${transfer.id} has amountTzs ${event.amountTzs}; expected ${transfer.amountTzs}.`,
+    );
+    return 'amountMismatch';
+  }
 
-export interface PaymentEventResponse {
-  status: number;
-  result: 'accepted' | 'invalidSignature' | 'invalidEvent' | 'unknownTransfer' | 'amountMismatch';
+  await applyTransferResult(services, transfer.id, event);
+  return 'accepted';
 }
 
-function parsePaymentEvent(rawBody: string): PaymentEvent | null {
-  try {
-    return paymentEventSchema.parse(JSON.parse(rawBody));
-  } catch {
-    return null;
+async function applyMessage(services: ServerServices, message: SignedMessage): Promise<PaymentEventResult> {
+  if (!isSignatureValid(message, services.getSetting('PAYMENTS_SECRET'), services.clock.getNow())) {
+    return 'invalidSignature';
   }
+  const event = parsePaymentEvent(message.rawBody);
+  if (!event) return 'invalidEvent';
+  return event.type === 'topUp' ? applyTopUpEvent(services, event) : applyTransferEvent(services, event);
 }
 
 /** Applies a callback of the payment service. Events may repeat and arrive in any order. */
 export async function handlePaymentEvent(
   services: ServerServices,
   message: SignedMessage,
-): Promise<PaymentEventResponse> {
-  if (!isSignatureValid(message, services.getSetting('PAYMENTS_SECRET'), services.clock.getNow())) {
-    return { status: 401, result: 'invalidSignature' };
-  }
-  const event = parsePaymentEvent(message.rawBody);
-  if (!event) return { status: 400, result: 'invalidEvent' };
-
-  const transfer = (await getTransferCollection(services.firestore).doc(event.transferId).get()).data();
-  if (!transfer) return { status: 404, result: 'unknownTransfer' };
-  if (transfer.amountTzs !== event.amountTzs) {
-    logger.error(
-      `Event for transfer ${transfer.id} has amountTzs ${event.amountTzs}; expected ${transfer.amountTzs}.`,
-    );
-    return { status: 409, result: 'amountMismatch' };
-  }
-
-  await applyTransferResult(services, transfer.id, event);
-  return { status: 200, result: 'accepted' };
+): Promise<{ status: number; result: PaymentEventResult }> {
+  const result = await applyMessage(services, message);
+  return { status: STATUS_BY_EVENT_RESULT[result], result };
 }

@@ -1,5 +1,5 @@
 import { processDueRecords } from '../deadlines/dueRecords';
-import { runTransaction } from '../runtime/transaction';
+import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { executeTransfer } from './executeTransfer';
 import {
@@ -11,6 +11,17 @@ import {
   type PaymentTransfer,
 } from './transfers';
 
+/** An earlier transfer of the same refund can complete after the gateway reported it failed. */
+async function isRefundCompleted(
+  { firestore, transaction }: TransactionContext,
+  refundId: string,
+): Promise<boolean> {
+  const completedQuery = getTransferCollection(firestore)
+    .where('refundId', '==', refundId)
+    .where('state', '==', 'completed');
+  return !(await transaction.get(completedQuery.limit(1))).empty;
+}
+
 /** The gateway repeats its answer for a known key, so a failed refund needs a transfer with a new id. */
 function replaceFailedRefund(services: ServerServices, transferId: string): Promise<PaymentTransfer | null> {
   return runTransaction(services, async (context) => {
@@ -18,8 +29,11 @@ function replaceFailedRefund(services: ServerServices, transferId: string): Prom
     if (transfer.operation !== 'refund' || transfer.state !== 'failed' || !transfer.nextAttemptAt)
       return null;
 
-    const retryCount = transfer.retryCount + 1;
+    const isCompleted = await isRefundCompleted(context, transfer.refundId);
     updateTransfer(context, transferId, { nextAttemptAt: null });
+    if (isCompleted) return null;
+
+    const retryCount = transfer.retryCount + 1;
     return createTransfer(context, {
       ...transfer,
       ...createInitialProgress(context.now),

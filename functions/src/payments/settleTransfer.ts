@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { TransferResult } from '../services/paymentsGateway';
 import type { ServerServices } from '../services/serverServices';
+import { settleWithdrawal } from '../wallet/ledger';
 import { completeCredit, completeRefund, failCredit } from './purchaseSettlement';
 import {
   getNextAttemptAt,
@@ -20,6 +21,9 @@ async function applyCompletion(
       return completeCredit(context, transfer);
     case 'refund':
       await completeRefund(context, transfer);
+      return null;
+    case 'payout':
+      settleWithdrawal(context, transfer, { state: 'completed', failureReason: null });
       return null;
   }
 }
@@ -48,6 +52,8 @@ async function failTransfer(
   failureReason: string | null,
 ): Promise<void> {
   if (transfer.operation === 'credit') await failCredit(context, transfer);
+  if (transfer.operation === 'payout')
+    settleWithdrawal(context, transfer, { state: 'failed', failureReason });
 
   // The student is still owed a failed refund; `retryDueTransfers` replaces it at `nextAttemptAt`.
   const nextAttemptAt =
@@ -60,16 +66,21 @@ async function failTransfer(
   });
 }
 
-function postponeTransfer(context: TransactionContext, { id, attemptCount }: PaymentTransfer): void {
+/** Only a due transfer is postponed, so repeated `pending` results cannot delay its retry indefinitely. */
+function postponeTransfer(
+  context: TransactionContext,
+  { id, attemptCount, nextAttemptAt }: PaymentTransfer,
+): void {
+  if (nextAttemptAt && nextAttemptAt > context.now) return;
   updateTransfer(context, id, {
     attemptCount: attemptCount + 1,
-    nextAttemptAt: getNextAttemptAt(context.now, attemptCount),
+    nextAttemptAt: getNextAttemptAt(context.now, attemptCount + 1),
   });
 }
 
 /**
  * The only function that applies a gateway result, whether it comes from a direct answer, a callback or
- * a retry. Applying a final result twice changes nothing. Returns the refund of a payment that could not
+ * a retry. Applying a result twice changes nothing. Returns the refund of a payment that could not
  * be served; the caller executes it.
  */
 export function settleTransfer(

@@ -16,7 +16,7 @@ const RETRY_POLICY = { initialDelayMs: MINUTE_MS, maxDelayMs: HOUR_MS };
 interface TransferProgress {
   state: SettlementState;
   failureReason: string | null;
-  /** Number of `pending` results so far. */
+  /** Number of retries that returned `pending`. */
   attemptCount: number;
   /** When `processDeadlines` next acts on the transfer; null when nothing is left to do. */
   nextAttemptAt: Date | null;
@@ -57,7 +57,16 @@ export interface RefundTransfer extends TransferBase {
   retryCount: number;
 }
 
-export type PaymentTransfer = CreditTransfer | RefundTransfer;
+/** An expert's withdrawal. `amountTzs` is what the destination receives. */
+export interface PayoutTransfer extends TransferBase {
+  operation: 'payout';
+  feeTzs: number;
+  /** A copy, so a retry works after the payout method was deleted. */
+  destinationToken: string;
+  requestHash: string;
+}
+
+export type PaymentTransfer = CreditTransfer | RefundTransfer | PayoutTransfer;
 
 export const getTransferCollection = defineCollection<PaymentTransfer>('paymentTransfers');
 

@@ -7,11 +7,13 @@ import {
   type EarningsTotals,
   type PaymentTxn,
   type RefundTxn,
+  type TopUpTxn,
   type Wallet,
   type WalletTxn,
+  type WithdrawalTxn,
 } from '@gwiji/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import type { CreditTransfer } from '../payments/transfers';
+import type { CreditTransfer, PayoutTransfer } from '../payments/transfers';
 import { defineCollection } from '../runtime/collections';
 import type { TransactionContext } from '../runtime/transaction';
 
@@ -90,4 +92,62 @@ export function recordEarningsChange(
   context.transaction.create(getWalletTxnCollection(context.firestore).doc(row.id), row);
   incrementWallet(context, row.expertId, { balanceTzs: netTzs, pendingTzs: 0 });
   incrementEarningsTotals(context, row);
+}
+
+export function recordTopUp(
+  context: TransactionContext,
+  topUp: Pick<TopUpTxn, 'id' | 'expertId' | 'amountTzs' | 'refId'>,
+): void {
+  const { firestore, transaction, now } = context;
+  const row: TopUpTxn = { ...topUp, type: 'topUp', state: 'completed', createdAt: now, settledAt: now };
+  transaction.create(getWalletTxnCollection(firestore).doc(row.id), row);
+  incrementWallet(context, row.expertId, { balanceTzs: row.amountTzs, pendingTzs: 0 });
+}
+
+function getWithdrawalRows({ id, amountTzs, feeTzs }: PayoutTransfer) {
+  const withdrawalRow = { id, type: 'withdrawal', amountTzs: -amountTzs } as const;
+  const feeRow = { id: `fee_${id}`, type: 'fee', amountTzs: -feeTzs } as const;
+  return feeTzs > 0 ? [withdrawalRow, feeRow] : [withdrawalRow];
+}
+
+/** Writes the pending rows of `payout`, which reduce the available balance. */
+export function reserveWithdrawal(
+  context: TransactionContext,
+  payout: PayoutTransfer,
+  { requestId, destination }: Pick<WithdrawalTxn, 'requestId' | 'destination'>,
+): void {
+  const { expertId, amountTzs: netTzs, feeTzs } = payout;
+  const grossTzs = netTzs + feeTzs;
+  for (const row of getWithdrawalRows(payout)) {
+    context.transaction.create(getWalletTxnCollection(context.firestore).doc(row.id), {
+      ...row,
+      expertId,
+      refId: payout.id,
+      requestId,
+      breakdown: { grossTzs, feeTzs, netTzs },
+      destination,
+      state: 'pending',
+      failureReason: null,
+      createdAt: context.now,
+      settledAt: null,
+    });
+  }
+  incrementWallet(context, expertId, { balanceTzs: 0, pendingTzs: -grossTzs });
+}
+
+/** Moves the rows of `payout` from its stored state, `pending` or `failed`, to the state of `result`. */
+export function settleWithdrawal(
+  context: TransactionContext,
+  payout: PayoutTransfer,
+  result: { state: 'completed' | 'failed'; failureReason: string | null },
+): void {
+  const { firestore, transaction, now } = context;
+  const grossTzs = payout.amountTzs + payout.feeTzs;
+  for (const { id } of getWithdrawalRows(payout)) {
+    transaction.update(getWalletTxnCollection(firestore).doc(id), { ...result, settledAt: now });
+  }
+  incrementWallet(context, payout.expertId, {
+    balanceTzs: result.state === 'completed' ? -grossTzs : 0,
+    pendingTzs: payout.state === 'pending' ? grossTzs : 0,
+  });
 }

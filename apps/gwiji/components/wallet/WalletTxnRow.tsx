@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatClockTime } from '../../lib/dates';
+import { describeTxn } from '../../lib/wallet/descriptions';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { ThemedText } from '../common/ThemedText';
@@ -12,13 +13,13 @@ export const WalletTxnRow = memo(function WalletTxnRow({ txn }: { txn: WalletTxn
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isRefund = txn.type === 'refund';
-  const description = isRefund ? t(`refundReasons.${txn.reason}`) : t(`wallet.sources.${txn.source}`);
+  const { title, detail } = describeTxn(txn, t);
 
   return (
     <Touchable onPress={() => navigation.navigate('Thread', { threadId: txn.refId })}>
       <ListRow
-        title={isRefund ? t('wallet.refundTo', { name: txn.studentName }) : txn.studentName}
-        detail={`${description} · ${formatClockTime(txn.createdAt)}`}
+        title={title}
+        detail={`${detail} · ${formatClockTime(txn.createdAt)}`}
         leading={
           isRefund ? (
             <IconCircle icon="arrow-u-left-top" color="danger" />

@@ -1,1 +1,15 @@
-export const earnings = { title: 'Earnings' };
+export const earnings = {
+  title: 'Earnings',
+  periods: { week: '7 days', month: '30 days', year: '12 months' },
+  netEarnings: 'Net earnings',
+  change: '{{change}} compared with the previous {{period}}',
+  barLabel: '{{date}}: {{amount}} net',
+  barBreakdown: 'Gross {{gross}} · Fee {{fee}}',
+  previousBar: 'Earlier',
+  nextBar: 'Later',
+  axisThousands: '{{value}}k',
+  axisMillions: '{{value}}M',
+  sources: { question: 'Questions', call: 'Calls', group: 'Groups' },
+  emptyTitle: 'No earnings in this period',
+  emptyBody: 'Paid questions, calls and groups add up here.',
+};

@@ -2,8 +2,10 @@ import type { CallRefundReason } from '../calls';
 import type { AmountBreakdown } from '../common';
 import type { GroupRefundReason } from '../groups';
 import type { QuestionRefundReason } from '../threads';
+import type { PayoutDestination } from './payoutMethods';
 
-export type EarningsSource = 'question' | 'call' | 'group';
+export const EARNINGS_SOURCES = ['question', 'call', 'group'] as const;
+export type EarningsSource = (typeof EARNINGS_SOURCES)[number];
 export type SettlementState = 'pending' | 'completed' | 'failed';
 export type RefundReason = QuestionRefundReason | CallRefundReason | GroupRefundReason;
 
@@ -20,12 +22,12 @@ export function getAvailableTzs({ balanceTzs, pendingTzs }: Wallet): number {
 }
 
 interface WalletTxnBase {
-  /** For a payment or refund, also the reference that the payment service knows. */
+  /** For a payment, refund or withdrawal, also the reference that the payment service knows. */
   id: string;
   expertId: string;
   /** Signed change of the wallet. */
   amountTzs: number;
-  /** Id of the record that caused the row, such as a thread. */
+  /** Id of the thread, call, group, withdrawal or top-up that caused the row. */
   refId: string;
   state: SettlementState;
   createdAt: Date;
@@ -52,7 +54,23 @@ export interface RefundTxn extends EarningsTxnBase {
   reason: RefundReason;
 }
 
-export type WalletTxn = PaymentTxn | RefundTxn;
+/** A withdrawal has one `withdrawal` row and, unless it is free, one `fee` row. They settle together. */
+export interface WithdrawalTxn extends WalletTxnBase {
+  type: 'withdrawal' | 'fee';
+  /** Lets the app find the withdrawal of a request whose response was lost. */
+  requestId: string;
+  /** Unsigned amounts of the whole withdrawal: entered, charged and received. */
+  breakdown: AmountBreakdown;
+  destination: PayoutDestination;
+  failureReason: string | null;
+}
+
+export interface TopUpTxn extends WalletTxnBase {
+  type: 'topUp';
+}
+
+export type WalletTxn = PaymentTxn | RefundTxn | WithdrawalTxn | TopUpTxn;
+export type WalletTxnType = WalletTxn['type'];
 
 /** One expert's earnings in one East Africa month. Its id is `{expertId}_{month}`. */
 export interface EarningsTotals {

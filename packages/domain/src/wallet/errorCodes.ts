@@ -1,1 +1,18 @@
-export const WALLET_ERROR_CODES = [] as const;
+export const WALLET_ERROR_CODES = [
+  'withdrawalBelowMinimum',
+  'withdrawalBelowFee',
+  'insufficientBalance',
+  'withdrawalFeeChanged',
+  'payoutMethodNotFound',
+  'payoutPhoneInvalid',
+  'networkRequired',
+  'bankRequired',
+  'bankAccountInvalid',
+  'cardNumberInvalid',
+  'payoutLabelTooLong',
+  'payoutNeedsVerification',
+  'tooManyPayoutMethods',
+  'tooManyDestinationLookups',
+  'destinationNotFound',
+  'destinationLookupFailed',
+] as const;

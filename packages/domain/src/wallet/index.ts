@@ -1,2 +1,6 @@
+export * from './accountNumbers';
 export * from './documents';
+export * from './earnings';
+export * from './payoutMethods';
 export * from './requests';
+export * from './withdrawals';

@@ -1,0 +1,42 @@
+import {
+  PAYOUT_FAILURE_REASONS,
+  PAYOUT_NETWORK_NAMES,
+  type PayoutDestination,
+  type WalletTxn,
+} from '@gwiji/domain';
+import type { TFunction } from 'i18next';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Formats as `M-Pesa ••• 456`. The mask never wraps. */
+export function formatDestination({ network, maskedAccount }: PayoutDestination, t: TFunction): string {
+  const providerName = network ? PAYOUT_NETWORK_NAMES[network] : t('wallet.methods.kinds.card');
+  return `${providerName} ${maskedAccount.replace(' ', NO_BREAK_SPACE)}`;
+}
+
+export function describeFailure(failureReason: string | null, t: TFunction): string {
+  return t(
+    `wallet.failureReasons.${PAYOUT_FAILURE_REASONS.find((reason) => reason === failureReason) ?? 'other'}`,
+  );
+}
+
+export function describeTxn(txn: WalletTxn, t: TFunction): { title: string; detail: string } {
+  switch (txn.type) {
+    case 'payment':
+      return { title: txn.studentName, detail: t(`wallet.sources.${txn.source}`) };
+    case 'refund':
+      return {
+        title: t('wallet.refundTo', { name: txn.studentName }),
+        detail: t(`refundReasons.${txn.reason}`),
+      };
+    case 'withdrawal':
+      return {
+        title: t('wallet.withdrawalTo', { destination: formatDestination(txn.destination, t) }),
+        detail: t('wallet.types.withdrawal'),
+      };
+    case 'fee':
+      return { title: t('wallet.amounts.withdrawalFee'), detail: t('wallet.types.fee') };
+    case 'topUp':
+      return { title: t('wallet.types.topUp'), detail: t('wallet.topUpOrigin') };
+  }
+}
