@@ -54,6 +54,7 @@ module.exports = {
     'expo-image-picker',
     'expo-sqlite',
     '@config-plugins/react-native-webrtc',
+    require.resolve('./plugins/withCallService'),
   ],
   extra: {
     FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
