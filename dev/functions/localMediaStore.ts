@@ -1,3 +1,4 @@
+import { buildObjectPath } from '@gwiji/domain';
 import { calculateHmac } from '../../functions/src/runtime/digests';
 import type { MediaStore, UploadRequest } from '../../functions/src/services/mediaStore';
 import { getPublicHost, getSimulatorUrl } from '../stackAddresses';
@@ -10,6 +11,10 @@ export function signUpload({ objectPath, contentType, sizeBytes }: UploadRequest
 
 export function signDownload(objectPath: string): string {
   return calculateHmac(URL_SECRET, `GET ${objectPath}`);
+}
+
+export function signDeletion(pathPrefix: string): string {
+  return calculateHmac(URL_SECRET, `DELETE ${pathPrefix}`);
 }
 
 function buildUrl(objectPath: string, signature: string): string {
@@ -32,5 +37,11 @@ export const localMediaStore: MediaStore = {
   async hasObject(objectPath) {
     const response = await fetch(buildUrl(objectPath, signDownload(objectPath)), { method: 'HEAD' });
     return response.ok;
+  },
+
+  async deleteDirectory(directory) {
+    const pathPrefix = buildObjectPath(directory, '');
+    const { ok, status } = await fetch(buildUrl(pathPrefix, signDeletion(pathPrefix)), { method: 'DELETE' });
+    if (!ok) throw new Error(`DELETE ${pathPrefix} returned status ${status}.`);
   },
 };

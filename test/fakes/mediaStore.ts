@@ -1,3 +1,5 @@
+import { isInDirectory } from '@gwiji/domain';
+
 export class FakeMediaStore {
   objectPaths = new Set();
 
@@ -11,5 +13,11 @@ export class FakeMediaStore {
 
   async hasObject(objectPath) {
     return this.objectPaths.has(objectPath);
+  }
+
+  async deleteDirectory(directory) {
+    for (const objectPath of this.objectPaths) {
+      if (isInDirectory(objectPath, directory)) this.objectPaths.delete(objectPath);
+    }
   }
 }

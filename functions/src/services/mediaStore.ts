@@ -1,4 +1,4 @@
-import { MINUTE_MS, type UploadTarget } from '@gwiji/domain';
+import { buildObjectPath, MINUTE_MS, type MediaDirectory, type UploadTarget } from '@gwiji/domain';
 import type { Storage } from 'firebase-admin/storage';
 
 const URL_LIFETIME_MS = 15 * MINUTE_MS;
@@ -14,6 +14,7 @@ export interface MediaStore {
   createUploadTarget(request: UploadRequest): Promise<UploadTarget>;
   createDownloadUrl(objectPath: string): Promise<string>;
   hasObject(objectPath: string): Promise<boolean>;
+  deleteDirectory(directory: MediaDirectory): Promise<void>;
 }
 
 /** Stores objects in the default bucket of the Firebase project. */
@@ -49,5 +50,7 @@ export function createBucketMediaStore(storage: Storage): MediaStore {
       const [exists] = await getFile(objectPath).exists();
       return exists;
     },
+
+    deleteDirectory: (directory) => storage.bucket().deleteFiles({ prefix: buildObjectPath(directory, '') }),
   };
 }
