@@ -1,4 +1,4 @@
-import { DEFAULT_RATES, type Expert } from '@gwiji/domain';
+import { DEFAULT_NOTIFICATION_SETTINGS, DEFAULT_RATES, type Expert } from '@gwiji/domain';
 import { defineCollection, getDataOrThrow } from '../runtime/collections';
 import type { TransactionContext } from '../runtime/transaction';
 
@@ -37,6 +37,7 @@ export function createDraftExpert({ firestore, transaction, now }: TransactionCo
     inPersonCheck: null,
     checkedDisciplines: [],
     ...DEFAULT_RATES,
+    ...DEFAULT_NOTIFICATION_SETTINGS,
     bookingsPaused: false,
     locale: 'en',
     createdAt: now,

@@ -1,1 +1,3 @@
-export {};
+export * from './documents';
+export * from './messages';
+export * from './settings';
