@@ -22,6 +22,11 @@ export class QueryCache {
     return this.lists.get(source.key) as LiveList<T>;
   }
 
+  /** Returns the whole stored copy of `source`, which can be longer than the pages on screen. */
+  getStoredItems<T extends Identified>(source: ListSource<T>): Promise<T[] | null> {
+    return this.loadValue<T[]>(source.key);
+  }
+
   /** Returns when the server last supplied any list. */
   getLastUpdateTime(): Promise<Date | null> {
     return this.loadValue<Date>(LAST_UPDATE_KEY);
