@@ -1,6 +1,7 @@
 import type { AvailabilitySlot } from '../availability';
 import type { Locale } from '../common';
 import type { GroupListing } from '../groups';
+import type { NotificationSettings } from '../notifications';
 import type { Discipline } from './disciplines';
 import type { Rates } from './rates';
 
@@ -11,7 +12,7 @@ export interface InPersonCheck {
   address: string;
 }
 
-export interface Expert extends Rates {
+export interface Expert extends Rates, NotificationSettings {
   id: string;
   authUserId: string;
   displayName: string;
