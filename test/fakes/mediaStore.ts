@@ -15,6 +15,10 @@ export class FakeMediaStore {
     return this.objectPaths.has(objectPath);
   }
 
+  async deleteObject(objectPath) {
+    this.objectPaths.delete(objectPath);
+  }
+
   async deleteDirectory(directory) {
     for (const objectPath of this.objectPaths) {
       if (isInDirectory(objectPath, directory)) this.objectPaths.delete(objectPath);

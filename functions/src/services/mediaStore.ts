@@ -14,6 +14,8 @@ export interface MediaStore {
   createUploadTarget(request: UploadRequest): Promise<UploadTarget>;
   createDownloadUrl(objectPath: string): Promise<string>;
   hasObject(objectPath: string): Promise<boolean>;
+  /** Succeeds when the object does not exist. */
+  deleteObject(objectPath: string): Promise<void>;
   deleteDirectory(directory: MediaDirectory): Promise<void>;
 }
 
@@ -49,6 +51,10 @@ export function createBucketMediaStore(storage: Storage): MediaStore {
     async hasObject(objectPath) {
       const [exists] = await getFile(objectPath).exists();
       return exists;
+    },
+
+    async deleteObject(objectPath) {
+      await getFile(objectPath).delete({ ignoreNotFound: true });
     },
 
     deleteDirectory: (directory) => storage.bucket().deleteFiles({ prefix: buildObjectPath(directory, '') }),
