@@ -29,6 +29,8 @@ export interface Expert extends Rates, NotificationSettings {
   /** Disciplines whose in-person check the expert has passed. */
   checkedDisciplines: Discipline[];
   bookingsPaused: boolean;
+  /** The expert's identity at a partner service. It grants nothing. */
+  partnerId?: string | null;
   locale: Locale;
   createdAt: Date;
   submittedAt: Date | null;
