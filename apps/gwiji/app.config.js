@@ -30,6 +30,8 @@ module.exports = {
     },
     // A backup would copy the sign-in, cached chats and unsent messages to another phone.
     allowBackup: false,
+    // Without it Android 12 and later may deliver a call reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template and the WebRTC plugin request it; Gwiji never draws over other apps.
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },

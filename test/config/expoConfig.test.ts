@@ -57,6 +57,7 @@ describe('resolved Expo config', () => {
       'READ_EXTERNAL_STORAGE',
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WAKE_LOCK',
       'WRITE_EXTERNAL_STORAGE',
