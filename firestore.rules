@@ -51,7 +51,8 @@ service cloud.firestore {
 
     function isValidExpertUpdate(expert) {
       return expert.diff(resource.data).affectedKeys().hasOnly([
-          'bio', 'photoUrl', 'messageRateTzs', 'callRatePerMinTzs', 'minCallMinutes', 'bookingsPaused', 'locale'
+          'bio', 'photoUrl', 'messageRateTzs', 'callRatePerMinTzs', 'minCallMinutes', 'bookingsPaused', 'locale',
+          'pushToken', 'pushPlatform', 'disabledNotifications'
         ])
         && (isUnchanged('bio') || isText(expert.bio, 1000))
         && (isUnchanged('photoUrl') || isObjectPath(expert.photoUrl, 'profilePhotos', request.auth.uid))
@@ -59,6 +60,8 @@ service cloud.firestore {
         && isIntegerInRange(expert.callRatePerMinTzs, 100, 50000)
         && isIntegerInRange(expert.minCallMinutes, 5, 60)
         && expert.bookingsPaused is bool
+        && isValidPushToken(expert.get('pushToken', null), expert.get('pushPlatform', null))
+        && isValidPreferenceList(expert.get('disabledNotifications', []))
         && expert.locale in ['en', 'sw'];
     }
 
@@ -310,6 +313,54 @@ service cloud.firestore {
 
     match /memberships/{membershipId} {
       allow read: if isParticipant(resource.data);
+    }
+
+    // Accounts
+
+    // A block id is `{expertId}_{studentId}`, and an expert id has no underscore.
+    function isOwnBlockId(blockId) {
+      return isExpert(blockId.split('_')[0]);
+    }
+
+    // The name has at most 80 code points, each of one or two UTF-16 units.
+    function isValidBlock(block, blockId) {
+      return block.keys().hasOnly(['expertId', 'studentId', 'studentName', 'createdAt'])
+        && isUser(block.expertId)
+        && blockId == block.expertId + '_' + block.studentId
+        && (block.studentName == '' || isText(block.studentName, 160))
+        && block.createdAt == request.time;
+    }
+
+    match /blockedStudents/{blockId} {
+      allow list: if isUser(resource.data.expertId);
+      allow get, delete: if isOwnBlockId(blockId);
+      allow create, update: if isOwnBlockId(blockId) && isValidBlock(request.resource.data, blockId);
+    }
+
+    match /abuseReports/{reportId} {
+      allow read: if hasRole('reviewer');
+    }
+
+    // Notifications
+
+    function isValidPushToken(token, platform) {
+      return token == null ? platform == null : isText(token, 4096) && platform in ['android', 'ios'];
+    }
+
+    function isValidPreferenceList(preferences) {
+      return preferences is list
+        && preferences.size() == preferences.toSet().size()
+        && preferences.hasOnly([
+          'questions', 'bookings', 'incomingCalls', 'threadMessages', 'joinRequests', 'newMembers', 'groupMessages',
+          'callReminders', 'deadlineReminders', 'withdrawals', 'verification', 'contactFallback'
+        ]);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isUser(resource.data.expertId);
+      allow update: if isExpert(resource.data.expertId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['receivedAt'])
+        && request.resource.data.receivedAt == request.time;
     }
 
     // Money

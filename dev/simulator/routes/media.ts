@@ -1,6 +1,6 @@
 import cors from 'cors';
 import express, { Router } from 'express';
-import { signDownload, signUpload } from '../../functions/localMediaStore';
+import { signDeletion, signDownload, signUpload } from '../../functions/localMediaStore';
 
 /** An in-memory bucket. As with the real one, a signature fixes the path, the type and the size. */
 export function createMediaRouter(): Router {
@@ -18,6 +18,14 @@ export function createMediaRouter(): Router {
       if (objects.has(objectPath)) return response.sendStatus(412);
       objects.set(objectPath, { contentType, content });
       return response.sendStatus(200);
+    })
+    .delete('/*pathPrefix', (request, response) => {
+      const pathPrefix = request.path.slice(1);
+      if (request.query.signature !== signDeletion(pathPrefix)) return response.sendStatus(403);
+      for (const objectPath of objects.keys()) {
+        if (objectPath.startsWith(pathPrefix)) objects.delete(objectPath);
+      }
+      return response.sendStatus(204);
     })
     .get('/*objectPath', (request, response) => {
       const objectPath = request.path.slice(1);
