@@ -46,6 +46,14 @@ export async function createGroupFixture(detailOverrides = {}) {
       await answerRequests('accept', [request.studentId]);
       return request;
     },
+    /** Stores a message one second after the previous event, without running the trigger. */
+    async addMessage(fields) {
+      services.clock.advanceTime(1_000);
+      const sentAt = services.clock.getNow();
+      const message = { type: 'text', body: 'Habari', sentAt, deliveredAt: null, readAt: null, ...fields };
+      const { id } = await services.firestore.collection(`groups/${groupId}/messages`).add(message);
+      return { id, ...message };
+    },
     async processDeadlinesAt(instant) {
       services.clock.setNow(instant);
       await processDeadlines(services);

@@ -4,9 +4,11 @@ import { z } from 'zod';
 import { getGroupCollection } from '../../../functions/src/groups/groups';
 import { updateGroup } from '../../../functions/src/groups/updateGroup';
 import { getDataOrThrow } from '../../../functions/src/runtime/collections';
+import { seedGroupHistory } from '../../seed/groupHistory';
 import { writeSampleMembers } from '../../seed/sampleMembers';
 import type { SimulatorContext } from '../context';
 import { defineAction } from '../defineAction';
+import { groupChatActions } from './groupChat';
 import { GROUP_SECTION, groupIdField, memberFields } from './groupFields';
 import { groupRenewalActions } from './groupRenewals';
 
@@ -35,6 +37,7 @@ export const groupActions = {
     run: requestToJoin,
   }),
 
+  ...groupChatActions,
   ...groupRenewalActions,
 
   fillGroup: defineAction({
@@ -80,6 +83,12 @@ export const groupActions = {
       const expert = await context.getClient(expertId, 'expert');
       return expert.callFunction('createGroup', { requestId: randomUUID(), details });
     },
+  }),
+
+  seedGroupHistory: defineAction({
+    input: z.object({ expertId: z.string() }),
+    run: (context, { expertId }) =>
+      context.deadlineMutex.runExclusive(() => seedGroupHistory(context, expertId)),
   }),
 
   /** The student pays and the expert accepts. */

@@ -43,7 +43,7 @@ export async function createGroup(
       isAnnouncementsOnly: false,
       isMuted: false,
       pinnedAnnouncements: [],
-      unpinnedAnnouncementIds: [],
+      lastAnnouncementAt: null,
       lastMessage: null,
       expertUnreadCount: 0,
       createdAt: context.now,

@@ -1,5 +1,6 @@
 import {
   createGroupRequestSchema,
+  deleteMessageRequestSchema,
   groupRequestSchema,
   removeMemberRequestSchema,
   requestMembershipRequestSchema,
@@ -7,14 +8,18 @@ import {
   updateGroupRequestSchema,
   type GroupCallables,
 } from '@gwiji/domain';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { defineCallable, type FeatureFunctions } from '../runtime/callable';
 import type { ServerServices } from '../services/serverServices';
+import { pinNewAnnouncements } from './announcements';
 import { archiveGroup } from './archiveGroup';
 import { cancelRenewal } from './cancelRenewal';
 import { createGroup } from './createGroup';
+import { deleteMessage } from './deleteMessage';
 import { removeMember } from './removeMember';
 import { requestMembership } from './requestMembership';
 import { respondToMemberships } from './respondToMemberships';
+import { syncGroupSummary, syncSummaryForReader } from './syncGroupSummary';
 import { updateGroup } from './updateGroup';
 
 export function createGroupFunctions(services: ServerServices) {
@@ -57,5 +62,21 @@ export function createGroupFunctions(services: ServerServices) {
       schema: groupRequestSchema,
       handler: cancelRenewal,
     }),
+    deleteMessage: defineCallable(services, {
+      roles: ['expert'],
+      schema: deleteMessageRequestSchema,
+      handler: deleteMessage,
+    }),
+    syncGroupOnMessageCreate: onDocumentCreated(
+      { ...services.getFunctionOptions(), document: 'groups/{groupId}/messages/{messageId}', retry: true },
+      async ({ params, data }) => {
+        if (data?.get('type') === 'announcement') await pinNewAnnouncements(services, params.groupId);
+        await syncGroupSummary(services, params.groupId);
+      },
+    ),
+    syncGroupOnCursorWrite: onDocumentWritten(
+      { ...services.getFunctionOptions(), document: 'groups/{groupId}/readCursors/{readerId}', retry: true },
+      ({ params }) => syncSummaryForReader(services, params.groupId, params.readerId),
+    ),
   } satisfies FeatureFunctions<GroupCallables>;
 }

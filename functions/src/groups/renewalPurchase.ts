@@ -1,4 +1,5 @@
 import {
+  areRenewalsStopped,
   calculateNetTzs,
   calculatePaidPeriod,
   DomainError,
@@ -8,7 +9,7 @@ import {
 import type { PurchaseHandler } from '../payments/purchaseHandler';
 import { getExpert } from '../profiles/experts';
 import type { TransactionContext } from '../runtime/transaction';
-import { assertNotArchived, assertSeatAvailable, getGroup } from './groups';
+import { assertSeatAvailable, getGroup } from './groups';
 import { findMembership, saveMembership } from './memberships';
 
 /** Identifies the period that a renewal follows. `joinPaymentId` distinguishes a student's later membership. */
@@ -49,9 +50,12 @@ export async function checkRenewalAllowed(
     getGroup(context, membership.groupId),
     getExpert(context, membership.expertId),
   ]);
-  assertNotArchived(group);
-  if (expert.status === 'rejected')
-    throw new DomainError('expertNotVerified', `Expert ${expert.id} has status rejected.`);
+  if (areRenewalsStopped(group, expert)) {
+    throw new DomainError(
+      'membershipNotActive',
+      `Group ${group.id} does not renew with isArchived ${group.isArchived} and expert status ${expert.status}.`,
+    );
+  }
   // A membership that lapsed while its payment was pending has released its seat.
   if (membership.state === 'lapsed') assertSeatAvailable(group);
   return { membership, nextPeriod };

@@ -9,6 +9,7 @@ import {
 import { syncPublicProfile } from '../profiles/publicProfiles';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
+import { unpinAnnouncement } from './announcements';
 import { assertNotArchived, getOwnedGroup, updateGroupFields } from './groups';
 
 /** A new price applies only to later requests, because each membership stores its own. */
@@ -16,14 +17,6 @@ export function replaceGroupDetails(context: TransactionContext, group: Group, d
   assertNotArchived(group);
   parseOrThrow(createMemberCapSchema(getOccupiedSeatCount(group)), details.memberCap);
   updateGroupFields(context, group.id, details);
-}
-
-function unpinAnnouncement(context: TransactionContext, group: Group, messageId: string): void {
-  if (!group.pinnedAnnouncements.some(({ id }) => id === messageId)) return;
-  updateGroupFields(context, group.id, {
-    pinnedAnnouncements: group.pinnedAnnouncements.filter(({ id }) => id !== messageId),
-    unpinnedAnnouncementIds: [...group.unpinnedAnnouncementIds, messageId],
-  });
 }
 
 /** Applies each change that the request contains. */

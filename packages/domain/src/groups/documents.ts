@@ -1,4 +1,4 @@
-import type { MessagePreview } from '../chat';
+import type { ChatPath, MessagePreview } from '../chat';
 import type { StudentSummary } from '../common';
 import type { GroupDetails } from './groupDetails';
 
@@ -30,8 +30,8 @@ export interface Group extends GroupDetails, MembershipTotals {
   isMuted: boolean;
   /** Newest first. */
   pinnedAnnouncements: PinnedAnnouncement[];
-  /** Those of the newest `MAX_PINNED_ANNOUNCEMENT_COUNT` announcements that the expert has unpinned. */
-  unpinnedAnnouncementIds: string[];
+  /** `sentAt` of the newest announcement that was ever pinned; only later ones are added to the pins. */
+  lastAnnouncementAt: Date | null;
   lastMessage: MessagePreview | null;
   expertUnreadCount: number;
   createdAt: Date;
@@ -94,6 +94,10 @@ export interface AcceptedMembership extends MembershipBase, PaidPeriod {
 }
 
 export type Membership = JoinRequest | RefundedRequest | AcceptedMembership;
+
+export function getGroupPath(groupId: string): ChatPath {
+  return `groups/${groupId}`;
+}
 
 export function getMembershipId(groupId: string, studentId: string): string {
   return `${groupId}_${studentId}`;

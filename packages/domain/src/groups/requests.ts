@@ -37,6 +37,9 @@ export type MembershipDecision = RespondToMembershipsRequest['decision'];
 export const removeMemberRequestSchema = z.object({ membershipId: documentIdSchema });
 export type RemoveMemberRequest = z.output<typeof removeMemberRequestSchema>;
 
+export const deleteMessageRequestSchema = groupRequestSchema.extend({ messageId: documentIdSchema });
+export type DeleteMessageRequest = z.output<typeof deleteMessageRequestSchema>;
+
 export interface GroupCallables {
   createGroup: { request: CreateGroupRequest; response: { groupId: string } };
   updateGroup: { request: UpdateGroupRequest; response: void };
@@ -46,4 +49,5 @@ export interface GroupCallables {
   respondToMemberships: { request: RespondToMembershipsRequest; response: { skippedStudentIds: string[] } };
   removeMember: { request: RemoveMemberRequest; response: void };
   cancelRenewal: { request: GroupRequest; response: void };
+  deleteMessage: { request: DeleteMessageRequest; response: void };
 }

@@ -1,4 +1,5 @@
 import { addCalendarMonths, addMilliseconds, DAY_MS, getStartOfDay } from '../common';
+import type { Expert } from '../profiles';
 import type { AcceptedMembership, Group, Membership, MembershipTotals, PaidPeriod } from './documents';
 
 export const JOIN_RESPONSE_WINDOW_HOURS = 48;
@@ -28,7 +29,12 @@ export function getOccupiedSeatCount({ activeMemberCount, requestCount }: Member
   return activeMemberCount + requestCount;
 }
 
+/** A pause or a new review stops only new requests. */
+export function areRenewalsStopped(group: Group, expert: Expert): boolean {
+  return group.isArchived || expert.status === 'rejected';
+}
+
 /** Returns what the expert receives from one renewal of every renewing member. */
-export function getMonthlyNetTzs({ isArchived, renewingNetTzs }: Group): number {
-  return isArchived ? 0 : renewingNetTzs;
+export function getMonthlyNetTzs(group: Group, expert: Expert): number {
+  return areRenewalsStopped(group, expert) ? 0 : group.renewingNetTzs;
 }
