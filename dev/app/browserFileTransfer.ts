@@ -1,16 +1,20 @@
 import type { FileTransfer } from '@gwiji/app/services/fileTransfer';
+import { createBlobFileTransfer } from './blobFileTransfer';
 
-async function readBlob(fileUri: string): Promise<Blob> {
-  return (await fetch(fileUri)).blob();
-}
+const openCache = () => caches.open('gwiji-files');
 
-/** Transfers `blob:` and `data:` URIs. */
+/** Keeps files in the browser's Cache Storage, so they survive a reload. */
 export const browserFileTransfer: FileTransfer = {
-  getSizeBytes: async (fileUri) => (await readBlob(fileUri)).size,
+  ...createBlobFileTransfer({
+    getBlob: async (path) => (await (await openCache()).match(`/${path}`))?.blob(),
+    setBlob: async (path, blob) => (await openCache()).put(`/${path}`, new Response(blob)),
+    deleteBlob: async (path) => (await openCache()).delete(`/${path}`),
+    listPaths: async () =>
+      (await (await openCache()).keys()).map(({ url }) => new URL(url).pathname.slice(1)),
+  }),
 
-  async uploadFile(fileUri, { url, headers }, { onProgress, signal }) {
-    const { status } = await fetch(url, { method: 'PUT', headers, body: await readBlob(fileUri), signal });
-    onProgress(1);
-    return status;
+  async openFile(fileUri) {
+    // A download, because a tab would run a shared HTML file in the app's origin.
+    Object.assign(document.createElement('a'), { href: fileUri, download: '' }).click();
   },
 };

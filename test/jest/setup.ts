@@ -22,10 +22,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-audio', () => jest.requireActual('./mediaModules').audioModule);
+jest.mock('expo-video', () => jest.requireActual('./mediaModules').videoModule);
 jest.mock('expo-document-picker', () => jest.requireActual('./mediaModules').documentPickerModule);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./mediaModules').imageManipulatorModule);
 jest.mock('expo-image-picker', () => jest.requireActual('./mediaModules').imagePickerModule);

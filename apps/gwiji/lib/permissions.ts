@@ -1,9 +1,15 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getCameraPermissionsAsync,
+  getMediaLibraryPermissionsAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
 
 const PERMISSION_APIS = {
   camera: { getStatus: getCameraPermissionsAsync, requestAccess: requestCameraPermissionsAsync },
   microphone: { getStatus: getRecordingPermissionsAsync, requestAccess: requestRecordingPermissionsAsync },
+  photos: { getStatus: getMediaLibraryPermissionsAsync, requestAccess: requestMediaLibraryPermissionsAsync },
 };
 
 export type DevicePermission = keyof typeof PERMISSION_APIS;

@@ -3,45 +3,66 @@ import type { FirebaseConnection } from '../services/firebaseConnection';
 import { signOutUser } from './api/auth';
 import { restartFirestoreStreams } from './api/connection';
 import { storeMessage } from './api/messages';
-import { JsonTable } from './cache/jsonTable';
+import { JsonTable, type TableName } from './cache/jsonTable';
 import { QueryCache } from './cache/queryCache';
+import { ChatDrafts } from './chat/chatDrafts';
+import { cacheSentMessage } from './chat/messageCache';
 import { logFailure } from './errors';
-import { createDownloadUrlLoader, type DownloadUrlLoader } from './media/downloadUrls';
+import { AttachmentFiles } from './media/attachments';
+import { createDownloadUrlLoader } from './media/downloadUrls';
+import { MAX_MEDIA_CACHE_BYTES, MediaCache } from './media/mediaCache';
+import { VoicePlayer } from './media/voicePlayer';
+import { uploadEntryMedia } from './outbox/entryUploads';
 import { Outbox } from './outbox/outbox';
-import type { ConnectivityStore, Runtime } from './runtime';
+import type { Runtime } from './runtime';
 
 /** The local state and background work of one signed-in expert. */
 export class Session {
-  readonly expertId: string;
   readonly firebase: FirebaseConnection;
   readonly queryCache: QueryCache;
   readonly drafts: JsonTable;
+  readonly chatDrafts: ChatDrafts;
+  readonly attachmentFiles: AttachmentFiles;
+  readonly mediaCache: MediaCache;
   readonly outbox: Outbox;
-  readonly downloadUrls: DownloadUrlLoader;
-  private readonly connectivity: ConnectivityStore;
-  private readonly tables: JsonTable[];
+  readonly voicePlayer = new VoicePlayer();
+  private readonly tables: JsonTable[] = [];
 
-  constructor({ services: { firebase, localDatabase }, connectivity }: Runtime, expertId: string) {
-    const queryTable = new JsonTable(localDatabase, 'cached_queries', expertId);
-    const outboxTable = new JsonTable(localDatabase, 'outbox', expertId);
-    this.expertId = expertId;
+  constructor(
+    private readonly runtime: Runtime,
+    readonly expertId: string,
+  ) {
+    const { services, connectivity } = runtime;
+    const { firebase, fileTransfer } = services;
+    const downloadUrls = createDownloadUrlLoader(firebase);
+
     this.firebase = firebase;
-    this.connectivity = connectivity;
-    this.drafts = new JsonTable(localDatabase, 'drafts', expertId);
-    this.tables = [queryTable, outboxTable, this.drafts];
-    this.queryCache = new QueryCache(queryTable);
-    this.downloadUrls = createDownloadUrlLoader(firebase);
+    this.queryCache = new QueryCache(this.openTable('cached_queries'));
+    this.drafts = this.openTable('drafts');
+    this.chatDrafts = new ChatDrafts(this.openTable('chat_drafts'));
+    this.attachmentFiles = new AttachmentFiles(fileTransfer, `document/attachments/${expertId}`);
+    this.mediaCache = new MediaCache({
+      fileTransfer,
+      table: this.openTable('cached_media'),
+      directory: `cache/media/${expertId}`,
+      maxBytes: MAX_MEDIA_CACHE_BYTES,
+      getDownloadUrl: (objectPath) => downloadUrls.load(objectPath),
+    });
     this.outbox = new Outbox({
-      table: outboxTable,
+      table: this.openTable('outbox'),
       isOnline: () => connectivity.getState().isOnline,
-      sendEntry: (entry) => storeMessage(firebase, expertId, entry),
+      uploadMedia: (entry, options) => uploadEntryMedia(services, entry, options),
+      storeMessage: (entry) => storeMessage(firebase, expertId, entry),
+      onSent: (entry) => cacheSentMessage(this, entry),
+      restartConnection: () => restartFirestoreStreams(firebase.firestore),
     });
   }
 
   /** Starts the background work and returns a function that stops it. */
   startSync(): () => void {
     this.outbox.startSending().catch(logFailure('Loading the outbox'));
-    const unsubscribeConnectivity = this.connectivity.subscribe(() => this.resumeSync());
+    this.chatDrafts.loadDrafts().catch(logFailure('Loading the chat drafts'));
+    const unsubscribeConnectivity = this.runtime.connectivity.subscribe(() => this.resumeSync());
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') this.resumeSync();
     });
@@ -56,13 +77,21 @@ export class Session {
   /** Removes everything that the device holds for this expert, queued messages included, and signs out. */
   async signOut(): Promise<void> {
     this.outbox.stopSending();
+    this.outbox.cancelAllUploads();
     await Promise.all(this.tables.map((table) => table.clearAndClose()));
+    await Promise.all([this.attachmentFiles.clearFiles(), this.mediaCache.clearFiles()]);
     await signOutUser(this.firebase);
   }
 
+  private openTable(tableName: TableName): JsonTable {
+    const table = new JsonTable(this.runtime.services.localDatabase, tableName, this.expertId);
+    this.tables.push(table);
+    return table;
+  }
+
   private resumeSync(): void {
-    if (!this.connectivity.getState().isOnline) return;
-    restartFirestoreStreams(this.firebase).catch(logFailure('Restarting Firestore streams'));
+    if (!this.runtime.connectivity.getState().isOnline) return;
+    restartFirestoreStreams(this.firebase.firestore);
     this.outbox.resumeSending();
   }
 }

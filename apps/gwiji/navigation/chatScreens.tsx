@@ -1,3 +1,15 @@
-export type ChatRoutes = Record<never, never>;
+import { MediaViewerScreen } from '../screens/chat/MediaViewerScreen';
+import { SavedReplyEditorScreen } from '../screens/chat/SavedReplyEditorScreen';
+import { Stack } from './routes';
 
-export const chatScreens = <></>;
+export type ChatRoutes = {
+  MediaViewer: { type: 'photo' | 'clip'; uri: string; caption: string };
+  SavedReplyEditor: { replyId?: string; initialBody: string };
+};
+
+export const chatScreens = (
+  <>
+    <Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={{ animation: 'fade' }} />
+    <Stack.Screen name="SavedReplyEditor" component={SavedReplyEditorScreen} />
+  </>
+);

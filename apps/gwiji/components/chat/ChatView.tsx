@@ -1,79 +1,43 @@
-import type { ChatPath } from '@gwiji/domain';
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import type { Message } from '@gwiji/domain';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { GAP, GUTTER } from '../../constants/theme';
-import { useChatRows } from '../../hooks/chat/useChatRows';
+import { useSession } from '../../hooks/app/useSession';
 import type { ChatRow } from '../../lib/chat/chatRows';
-import { LoadPlaceholder, NextPageIndicator } from '../common/LoadPlaceholder';
-import { MessageRow } from './MessageRow';
+import type { ChatOptions } from './chatOptions';
+import { MessageActionSheet, type MessageAction } from './MessageActionSheet';
+import { MessageList } from './MessageList';
 
-interface ListMessage extends IMessage {
-  row: ChatRow;
-}
-
-const renderNothing = () => null;
-const renderMessage = ({ currentMessage }: { currentMessage: ListMessage }) => (
-  <MessageRow {...currentMessage.row} />
-);
-
-function MessageList({ chatPath }: { chatPath: ChatPath }) {
-  const { messages, rows } = useChatRows(chatPath);
-  const listMessages = useMemo(
-    () =>
-      rows.map((row) => ({
-        _id: row.id,
-        text: row.body,
-        createdAt: row.time,
-        user: { _id: row.senderId },
-        row,
-      })),
-    [rows],
-  );
-
-  if (!messages.items && rows.length === 0) {
-    return (
-      <View style={styles.placeholder}>
-        <LoadPlaceholder loadState={messages} />
-      </View>
-    );
-  }
-
-  return (
-    <GiftedChat<ListMessage>
-      messages={listMessages}
-      renderMessage={renderMessage}
-      // The library splits days in the device's time zone; MessageRow draws the East Africa day instead.
-      renderDay={renderNothing}
-      isDayAnimationEnabled={false}
-      // The composer is outside the library, so a keystroke does not render the list.
-      renderInputToolbar={renderNothing}
-      renderFooter={renderNothing}
-      disableKeyboardProvider
-      keyboardAvoidingViewProps={{ enabled: false }}
-      listProps={{
-        onEndReached: messages.hasMore ? messages.loadMore : undefined,
-        onEndReachedThreshold: 0.5,
-        ListFooterComponent: <NextPageIndicator isLoading={messages.isLoadingMore} />,
-        contentContainerStyle: styles.listContent,
-      }}
-    />
-  );
+interface ChatViewProps extends ChatOptions {
+  footer: ReactNode;
+  /** Set when `footer` is not a Composer, so no reply is offered. */
+  isReadOnly?: boolean;
+  /** Adds long-press actions to a message that the server has. */
+  getExtraActions?(message: Message): MessageAction[];
 }
 
 /** The messages of a chat above `footer`. It must be a direct child of ScreenFrame, to measure the keyboard overlap. */
-export function ChatView({ chatPath, footer }: { chatPath: ChatPath; footer: ReactNode }) {
+export function ChatView({ footer, isReadOnly = false, getExtraActions, ...options }: ChatViewProps) {
+  const { voicePlayer } = useSession();
+  const [selectedRow, setSelectedRow] = useState<ChatRow | null>(null);
+  useFocusEffect(useCallback(() => () => voicePlayer.stopPlayback(), [voicePlayer]));
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <MessageList chatPath={chatPath} />
+      <MessageList {...options} onSelectRow={setSelectedRow} />
       {footer}
+      {selectedRow && (
+        <MessageActionSheet
+          chatPath={options.chatPath}
+          row={selectedRow}
+          isReadOnly={isReadOnly}
+          extraActions={(selectedRow.message && getExtraActions?.(selectedRow.message)) ?? []}
+          onDismiss={() => setSelectedRow(null)}
+        />
+      )}
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  placeholder: { flex: 1, padding: GUTTER, overflow: 'hidden' },
-  listContent: { paddingHorizontal: GUTTER, paddingVertical: GAP },
-});
+const styles = StyleSheet.create({ container: { flex: 1 } });

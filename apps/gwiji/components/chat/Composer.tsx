@@ -1,70 +1,90 @@
 import type { ChatPath } from '@gwiji/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { FONT_FAMILIES, GAP, GUTTER, MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { GAP, GUTTER } from '../../constants/theme';
 import { useComposer } from '../../hooks/chat/useComposer';
-import { createThemedStyles, useColors } from '../../hooks/common/useTheme';
 import { ErrorMessage } from '../common/ErrorMessage';
-import { ThemedIcon } from '../common/ThemedIcon';
-import { Touchable } from '../common/Touchable';
+import { PermissionSheet } from '../common/PermissionSheet';
+import { ComposerSheet, type ComposerSheetName } from './composer/ComposerSheet';
+import { DraftDetails } from './composer/DraftDetails';
+import { TextBar } from './composer/TextBar';
+import { RecordingBar, VoiceDraftBar } from './composer/VoiceBars';
+import { RoundButton } from './RoundButton';
 
-export function Composer({ chatPath, placeholder }: { chatPath: ChatPath; placeholder: string }) {
+interface ComposerProps {
+  chatPath: ChatPath;
+  placeholder: string;
+  /** The author of a quoted message that has no `senderName`. */
+  counterpartName?: string;
+  /** Offers files and announcements. */
+  offersGroupTypes?: boolean;
+}
+
+export function Composer({
+  chatPath,
+  placeholder,
+  counterpartName,
+  offersGroupTypes = false,
+}: ComposerProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const colors = useColors();
-  const { text, setText, canSend, error, sendText } = useComposer(chatPath);
+  const composer = useComposer(chatPath);
+  const [sheetName, setSheetName] = useState<ComposerSheetName | null>(null);
+  const { draft, recording, permissionPrompt } = composer;
+  const isMicrophoneDenied = permissionPrompt.isDenied('microphone');
+
+  function renderBar() {
+    if (recording)
+      return (
+        <RecordingBar
+          recording={recording}
+          onStop={composer.stopRecording}
+          onDiscard={composer.discardAttachment}
+        />
+      );
+    if (draft.attachment?.type === 'voice')
+      return <VoiceDraftBar attachment={draft.attachment} onDiscard={composer.discardAttachment} />;
+    return <TextBar composer={composer} placeholder={placeholder} onOpenSheet={setSheetName} />;
+  }
 
   return (
     <View style={styles.container}>
-      <ErrorMessage error={error} />
+      <ErrorMessage error={composer.error} />
+      <DraftDetails composer={composer} counterpartName={counterpartName} />
       <View style={styles.row}>
-        <TextInput
-          aria-label={placeholder}
-          placeholder={placeholder}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.accentText}
-          multiline
-          value={text}
-          onChangeText={setText}
-          style={styles.input}
-        />
-        <Touchable
-          aria-label={t('chat.send')}
-          disabled={!canSend}
-          onPress={sendText}
-          style={[styles.sendButton, !canSend && styles.disabledSendButton]}
-        >
-          <ThemedIcon name="send" color={canSend ? 'onAccentFill' : 'textSecondary'} />
-        </Touchable>
+        {renderBar()}
+        {composer.hasContent || draft.isAnnouncement ? (
+          <RoundButton
+            icon="send"
+            label={t('chat.send')}
+            isDisabled={composer.isTooLong || !composer.hasContent}
+            isLoading={composer.isPicking}
+            onPress={composer.isLargeClip ? () => setSheetName('largeClip') : composer.sendMessage}
+          />
+        ) : (
+          <RoundButton
+            icon={isMicrophoneDenied ? 'microphone-off' : 'microphone'}
+            label={t('chat.voice.record')}
+            isMuted={isMicrophoneDenied}
+            isLoading={composer.isPicking}
+            onPress={composer.startRecording}
+          />
+        )}
       </View>
+      {sheetName && (
+        <ComposerSheet
+          name={sheetName}
+          composer={composer}
+          offersGroupTypes={offersGroupTypes}
+          onChange={setSheetName}
+        />
+      )}
+      <PermissionSheet prompt={permissionPrompt} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: GAP },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  input: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 132,
-    paddingHorizontal: 18,
-    paddingVertical: 13,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    backgroundColor: colors.surfaceRaised,
-    color: colors.textPrimary,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 16,
-  },
-  sendButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.accentFill,
-  },
-  disabledSendButton: { backgroundColor: colors.surfaceRaised },
-}));
+});

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFailedMessageActions } from '../../hooks/chat/useFailedMessageActions';
-import type { OutboxEntry } from '../../lib/outbox/outbox';
+import type { OutboxEntry } from '../../lib/outbox/outboxEntries';
 import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { ErrorMessage } from '../common/ErrorMessage';

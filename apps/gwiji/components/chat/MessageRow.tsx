@@ -1,34 +1,41 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RADIUS, type ColorName } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
-import { createThemedStyles } from '../../hooks/common/useTheme';
-import type { ChatRow, DeliveryStatus } from '../../lib/chat/chatRows';
-import { formatClockTime } from '../../lib/dates';
-import { ThemedIcon, type IconName } from '../common/ThemedIcon';
-import { ThemedText } from '../common/ThemedText';
+import type { ChatRow } from '../../lib/chat/chatRows';
+import { playHapticFeedback } from '../../lib/haptics';
 import { TintedPill } from '../common/TintedPill';
+import { UserAvatar } from '../common/UserAvatar';
+import { MessageBubble } from './bubbles/MessageBubble';
+import type { ChatOptions } from './chatOptions';
 import { FailedMessageActions } from './FailedMessageActions';
 
-const DELIVERY_ICONS: Record<DeliveryStatus, { name: IconName; color: ColorName }> = {
-  queued: { name: 'clock-outline', color: 'textSecondary' },
-  failed: { name: 'alert-circle', color: 'danger' },
-  sent: { name: 'check', color: 'textSecondary' },
-  delivered: { name: 'check-all', color: 'textSecondary' },
-  read: { name: 'check-all', color: 'info' },
-};
+const AVATAR_SIZE = 32;
 
-export const MessageRow = memo(function MessageRow({
-  body,
-  time,
-  deliveryStatus,
-  outboxEntry,
-  isFirstOfDay,
-}: ChatRow) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+interface MessageRowProps extends ChatOptions {
+  row: ChatRow;
+  onSelectRow(row: ChatRow): void;
+  onPressQuote(messageId: string): void;
+}
+
+function arePropsEqual(
+  { row, ...options }: MessageRowProps,
+  { row: nextRow, ...nextOptions }: MessageRowProps,
+): boolean {
+  return shallow(row, nextRow) && shallow(options, nextOptions);
+}
+
+export const MessageRow = memo(function MessageRow({ row, onSelectRow, ...bubbleProps }: MessageRowProps) {
   const { formatDay } = useDateFormatter();
+  const { time, message, outboxEntry, deliveryStatus, isFirstOfDay, isFirstOfSender } = row;
+  const senderName = bubbleProps.showsSenderNames ? message?.senderName : undefined;
+
+  function selectRow(): void {
+    const hasActions = message ? !message.deletedAt : row.content.body !== '';
+    if (!hasActions) return;
+    playHapticFeedback('tap');
+    onSelectRow(row);
+  }
 
   return (
     <View>
@@ -37,45 +44,28 @@ export const MessageRow = memo(function MessageRow({
           <TintedPill color="textSecondary" label={formatDay(time)} />
         </View>
       )}
-      <View style={[styles.bubble, deliveryStatus ? styles.outgoingBubble : styles.incomingBubble]}>
-        <ThemedText selectable>{body}</ThemedText>
-        <View style={styles.metadata}>
-          <ThemedText variant="caption" color="textSecondary">
-            {formatClockTime(time)}
-          </ThemedText>
-          {deliveryStatus && (
-            <ThemedIcon
-              {...DELIVERY_ICONS[deliveryStatus]}
-              size={16}
-              label={t(`chat.delivery.${deliveryStatus}`)}
-            />
-          )}
-        </View>
+      <View style={[styles.row, deliveryStatus && styles.outgoingRow, isFirstOfSender && styles.firstRow]}>
+        {senderName ? (
+          <View style={styles.avatar}>
+            {isFirstOfSender && <UserAvatar name={senderName} photoUrl={null} size={AVATAR_SIZE} />}
+          </View>
+        ) : null}
+        <MessageBubble
+          {...bubbleProps}
+          row={row}
+          title={isFirstOfSender ? senderName : undefined}
+          onLongPress={selectRow}
+        />
       </View>
       {outboxEntry?.errorCode && <FailedMessageActions entry={outboxEntry} />}
     </View>
   );
-});
+}, arePropsEqual);
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   day: { alignItems: 'center', marginTop: 12 },
-  bubble: {
-    maxWidth: '82%',
-    marginTop: 8,
-    paddingHorizontal: 12,
-    paddingTop: 8,
-    paddingBottom: 6,
-    borderRadius: RADIUS.card,
-  },
-  incomingBubble: {
-    alignSelf: 'flex-start',
-    borderBottomLeftRadius: 4,
-    backgroundColor: colors.surfaceRaised,
-  },
-  outgoingBubble: {
-    alignSelf: 'flex-end',
-    borderBottomRightRadius: 4,
-    backgroundColor: colors.outgoingBubble,
-  },
-  metadata: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: 4 },
-}));
+  row: { flexDirection: 'row', gap: 8, marginTop: 4 },
+  outgoingRow: { justifyContent: 'flex-end' },
+  firstRow: { marginTop: 8 },
+  avatar: { width: AVATAR_SIZE, justifyContent: 'flex-end' },
+});

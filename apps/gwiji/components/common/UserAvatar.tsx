@@ -25,12 +25,8 @@ export function UserAvatar({ name, photoUrl, size = 44 }: UserAvatarProps) {
       >
         {getNameInitials(name)}
       </ThemedText>
-      {uri && photoUrl && (
-        <Image
-          source={{ uri, cacheKey: photoUrl }}
-          accessibilityLabel={name}
-          style={StyleSheet.absoluteFill}
-        />
+      {uri && (
+        <Image source={uri} cachePolicy="memory" accessibilityLabel={name} style={StyleSheet.absoluteFill} />
       )}
     </TintedCircle>
   );

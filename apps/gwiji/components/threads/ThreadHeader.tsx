@@ -1,9 +1,10 @@
-import type { Thread } from '@gwiji/domain';
-import { useState } from 'react';
+import { getThreadPath, type Thread } from '@gwiji/domain';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GAP } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/common/useTheme';
+import { TypingLabel } from '../chat/TypingLabel';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { ThemedText } from '../common/ThemedText';
 import { BackBar } from '../common/TitleBar';
@@ -11,22 +12,21 @@ import { UserAvatar } from '../common/UserAvatar';
 import { CloseThreadSheet } from './CloseThreadSheet';
 import { DeclineSheet } from './DeclineSheet';
 
-export function ThreadHeader({ thread }: { thread: Thread }) {
+/** `children` is an icon action at the end of the bar. */
+export function ThreadHeader({ thread, children }: PropsWithChildren<{ thread: Thread }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [openSheet, setOpenSheet] = useState<'decline' | 'close' | null>(null);
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !children && styles.paddedHeader]}>
       <BackBar>
         <UserAvatar name={thread.studentName} photoUrl={thread.studentPhotoUrl} size={38} />
         <View style={styles.text}>
           <ThemedText role="heading" variant="subtitle" numberOfLines={1}>
             {thread.studentName}
           </ThemedText>
-          <ThemedText variant="caption" color="textSecondary" numberOfLines={1}>
-            {t(`threads.states.${thread.state}`)}
-          </ThemedText>
+          <TypingLabel chatPath={getThreadPath(thread.id)} fallback={t(`threads.states.${thread.state}`)} />
         </View>
         {thread.state === 'awaitingReply' && (
           <ChoiceChip label={t('threads.decline.action')} onPress={() => setOpenSheet('decline')} />
@@ -34,6 +34,7 @@ export function ThreadHeader({ thread }: { thread: Thread }) {
         {thread.state === 'active' && (
           <ChoiceChip icon="check" label={t('threads.close.action')} onPress={() => setOpenSheet('close')} />
         )}
+        {children}
       </BackBar>
       {openSheet === 'decline' && <DeclineSheet thread={thread} onDismiss={() => setOpenSheet(null)} />}
       {openSheet === 'close' && <CloseThreadSheet thread={thread} onDismiss={() => setOpenSheet(null)} />}
@@ -42,6 +43,7 @@ export function ThreadHeader({ thread }: { thread: Thread }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { paddingRight: GAP, borderBottomWidth: 1, borderColor: colors.outline },
+  header: { borderBottomWidth: 1, borderColor: colors.outline },
+  paddedHeader: { paddingRight: GAP },
   text: { flex: 1, marginHorizontal: 10 },
 }));

@@ -1,7 +1,7 @@
 import type { ChatPath, Message } from '@gwiji/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { getMessagesSource, saveReadPosition } from '../../lib/api/messages';
+import { getMessagesSource, saveReadCursor } from '../../lib/api/messages';
 import { buildChatRows } from '../../lib/chat/chatRows';
 import { logFailure } from '../../lib/errors';
 import { useSession } from '../app/useSession';
@@ -9,7 +9,10 @@ import { useIsAppActive } from '../common/useIsAppActive';
 import { useLiveList } from '../common/useLiveList';
 import { useOutboxEntries } from './useOutboxEntries';
 
-/** Advances the read cursor to the newest incoming message while the chat is on screen. */
+/**
+ * Advances the read cursor to the newest incoming message while the chat is on screen. A group message
+ * never gets `readAt`, so each visit repeats the write, which changes nothing and fires no trigger.
+ */
 function useReadCursor(chatPath: ChatPath, messages: Message[] | null): void {
   const { firebase, expertId } = useSession();
   const isFocused = useIsFocused();
@@ -19,7 +22,7 @@ function useReadCursor(chatPath: ChatPath, messages: Message[] | null): void {
 
   useEffect(() => {
     if (unreadPositionMs === null || !isFocused || !isAppActive) return;
-    saveReadPosition(firebase, chatPath, expertId, new Date(unreadPositionMs)).catch(
+    saveReadCursor(firebase, chatPath, expertId, { readUpTo: new Date(unreadPositionMs) }).catch(
       logFailure('Saving the read cursor'),
     );
   }, [chatPath, expertId, firebase, isAppActive, isFocused, unreadPositionMs]);

@@ -1,25 +1,78 @@
-import { MAX_MESSAGE_LENGTH, messageBodySchema, type ChatPath } from '@gwiji/domain';
-import { useState } from 'react';
+import { LARGE_CLIP_BYTES, MAX_MESSAGE_LENGTH, type ChatPath } from '@gwiji/domain';
+import { useStore } from 'zustand';
+import { EMPTY_DRAFT, type ChatDraft } from '../../lib/chat/chatDrafts';
+import { removeAttachment, sendDraft } from '../../lib/chat/draftActions';
 import { playHapticFeedback } from '../../lib/haptics';
 import { useSession } from '../app/useSession';
 import { useAsyncAction } from '../common/useAsyncAction';
+import { usePermissionPrompt } from '../common/usePermissionPrompt';
+import { useMediaPicker, type PickerName } from './useMediaPicker';
+import { useTypingReport } from './useTypingReport';
+import { useVoiceRecorder } from './useVoiceRecorder';
+
+export type ComposerState = ReturnType<typeof useComposer>;
 
 export function useComposer(chatPath: ChatPath) {
-  const { outbox } = useSession();
-  const [text, setText] = useState('');
+  const session = useSession();
+  const draft = useStore(session.chatDrafts.store, (drafts) => drafts[chatPath] ?? EMPTY_DRAFT);
+  // Picking, recording and sending all change the draft, so they run one at a time.
+  const { runAction, error, clearError } = useAsyncAction((operation: () => Promise<void>) => operation());
+  const permissionPrompt = usePermissionPrompt();
+  const { isPicking, isPickerDenied, pickMedia } = useMediaPicker(chatPath, permissionPrompt);
+  const { recording, startRecording, finishRecording } = useVoiceRecorder(chatPath, runAction);
+  const reportTyping = useTypingReport(chatPath);
 
-  const sending = useAsyncAction(async () => {
-    await outbox.addText(chatPath, text);
-    // Characters typed during the write belong to the next message.
-    setText((currentText) => (currentText.startsWith(text) ? currentText.slice(text.length) : currentText));
-    playHapticFeedback('tap');
-  });
+  const { text, attachment } = draft;
+  const isTooLong = text.trim().length > MAX_MESSAGE_LENGTH;
+
+  function updateDraft(changes: Partial<ChatDraft>): void {
+    session.chatDrafts.updateDraft(chatPath, changes);
+    clearError();
+  }
 
   return {
-    text,
-    setText,
-    canSend: messageBodySchema.safeParse(text).success,
-    error: text.trim().length > MAX_MESSAGE_LENGTH ? ('messageTooLong' as const) : sending.error,
-    sendText: sending.runAction,
+    draft,
+    recording,
+    permissionPrompt,
+    isPicking,
+    isPickerDenied,
+    isTooLong,
+    hasContent: text.trim() !== '' || attachment !== null || recording !== null,
+    isLargeClip: attachment?.type === 'clip' && attachment.details.sizeBytes > LARGE_CLIP_BYTES,
+    error: isTooLong ? ('messageTooLong' as const) : error,
+    updateDraft,
+    appendText: (addition: string) =>
+      updateDraft({ text: text.trim() ? `${text.trimEnd()} ${addition}` : addition }),
+    pickMedia: (pickerName: PickerName) => runAction(() => pickMedia(pickerName)),
+
+    changeText(nextText: string): void {
+      updateDraft({ text: nextText });
+      if (nextText) reportTyping();
+    },
+
+    startRecording: () =>
+      runAction(async () => {
+        if (!(await permissionPrompt.ensurePermission('microphone'))) return;
+        playHapticFeedback('tap');
+        await startRecording();
+      }),
+
+    stopRecording: () => runAction(finishRecording),
+
+    discardAttachment: () =>
+      runAction(async () => {
+        // It does not matter whether a discarded recording was usable.
+        if (recording) await Promise.allSettled([finishRecording()]);
+        session.voicePlayer.stopPlayback();
+        removeAttachment(session, chatPath);
+      }),
+
+    sendMessage: () =>
+      runAction(async () => {
+        if (recording) await finishRecording();
+        if (attachment?.type === 'voice') session.voicePlayer.stopPlayback();
+        await sendDraft(session, chatPath);
+        playHapticFeedback('tap');
+      }),
   };
 }

@@ -5,25 +5,40 @@ import { useIsAppActive } from './useIsAppActive';
 export interface PermissionPrompt {
   /** Asks at first use. On refusal it resolves to false and sets `deniedPermission`. */
   ensurePermission(permission: DevicePermission): Promise<boolean>;
+  /** The refusal to explain now. */
   deniedPermission: DevicePermission | null;
   dismissDenial(): void;
+  /** Stays true after the explanation is dismissed, so a control can show that its feature is off. */
+  isDenied(permission: DevicePermission): boolean;
 }
 
 export function usePermissionPrompt(): PermissionPrompt {
-  const [deniedPermission, setDeniedPermission] = useState<DevicePermission | null>(null);
+  const [deniedPermissions, setDeniedPermissions] = useState<DevicePermission[]>([]);
+  const [lastPermission, setLastPermission] = useState<DevicePermission | null>(null);
   const isAppActive = useIsAppActive();
 
   // The user may grant access in the system settings and return.
   useEffect(() => {
-    if (!isAppActive || !deniedPermission) return;
-    void hasPermission(deniedPermission).then((isGranted) => isGranted && setDeniedPermission(null));
-  }, [isAppActive, deniedPermission]);
+    if (!isAppActive) return;
+    for (const permission of deniedPermissions) {
+      void hasPermission(permission).then(
+        (isGranted) =>
+          isGranted && setDeniedPermissions((names) => names.filter((name) => name !== permission)),
+      );
+    }
+  }, [isAppActive, deniedPermissions]);
 
   async function ensurePermission(permission: DevicePermission): Promise<boolean> {
-    const isGranted = await requestPermission(permission);
-    if (!isGranted) setDeniedPermission(permission);
-    return isGranted;
+    if (await requestPermission(permission)) return true;
+    setDeniedPermissions((names) => [...new Set([...names, permission])]);
+    setLastPermission(permission);
+    return false;
   }
 
-  return { ensurePermission, deniedPermission, dismissDenial: () => setDeniedPermission(null) };
+  return {
+    ensurePermission,
+    deniedPermission: deniedPermissions.find((name) => name === lastPermission) ?? null,
+    dismissDenial: () => setLastPermission(null),
+    isDenied: (permission) => deniedPermissions.includes(permission),
+  };
 }

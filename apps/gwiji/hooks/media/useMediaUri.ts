@@ -1,20 +1,7 @@
-import { useEffect, useState } from 'react';
-import { logFailure } from '../../lib/errors';
-import { useIsOnline } from '../app/useRuntime';
-import { useSession } from '../app/useSession';
+import { useCachedMedia } from './useCachedMedia';
 
-/** Returns a URI at which an image view can load `objectPath`, or null while there is none. */
+/** Returns the local URI of the image at `objectPath`, or null until it has been downloaded. */
 export function useMediaUri(objectPath: string | null): string | null {
-  const { downloadUrls } = useSession();
-  const isOnline = useIsOnline();
-  const [resolved, setResolved] = useState<{ objectPath: string; uri: string } | null>(null);
-
-  useEffect(() => {
-    if (!objectPath || !isOnline) return;
-    downloadUrls
-      .load(objectPath)
-      .then((uri) => setResolved({ objectPath, uri }), logFailure(`Resolving ${objectPath}`));
-  }, [downloadUrls, isOnline, objectPath]);
-
-  return resolved?.objectPath === objectPath ? resolved.uri : null;
+  const state = useCachedMedia(objectPath, 'automatic');
+  return state?.status === 'ready' ? state.uri : null;
 }

@@ -9,7 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { logFailure } from '../../lib/errors';
-import { pickPdf, pickPhoto, recoverPickedPhoto, type PhotoSource } from '../../lib/media/pickers';
+import { pickDocument, pickPhoto, recoverPickedMedia, type PickerSource } from '../../lib/media/pickers';
 import { uploadMedia, type LocalFile } from '../../lib/media/uploads';
 import { useServices } from '../app/useRuntime';
 import { useSession } from '../app/useSession';
@@ -22,7 +22,7 @@ const PICKER_FIELD_KEY = 'profile:pickerField';
 
 const MAX_EDGE_PX_BY_SCOPE = { profilePhotos: 512, credentials: MAX_PHOTO_EDGE_PX };
 
-export type FileSource = PhotoSource | 'pdf';
+export type FileSource = PickerSource | 'pdf';
 
 /** Sets the number of running uploads, which the editor waits for before it leaves a step. */
 export const UploadCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -62,8 +62,8 @@ export function useFileUpload({ scope, fieldName, onUploaded }: FileUploadOption
   });
 
   async function pickFile(source: FileSource): Promise<LocalFile | null> {
-    if (source === 'pdf') return pickPdf();
-    if (source === 'camera' && !(await permissionPrompt.ensurePermission('camera'))) return null;
+    if (source === 'pdf') return pickDocument('application/pdf');
+    if (!(await permissionPrompt.ensurePermission(source === 'camera' ? 'camera' : 'photos'))) return null;
     await drafts.setValue(PICKER_FIELD_KEY, fieldName);
     return pickPhoto(source, maxEdgePx).finally(() => drafts.deleteValue(PICKER_FIELD_KEY));
   }
@@ -71,7 +71,7 @@ export function useFileUpload({ scope, fieldName, onUploaded }: FileUploadOption
   const resumeInterruptedPick = useEffectEvent(async () => {
     if ((await drafts.getValue(PICKER_FIELD_KEY)) !== fieldName) return;
     await drafts.deleteValue(PICKER_FIELD_KEY);
-    await upload.runAction(() => recoverPickedPhoto(maxEdgePx));
+    await upload.runAction(() => recoverPickedMedia(maxEdgePx));
   });
   useEffect(() => {
     resumeInterruptedPick().catch(logFailure('Recovering a picked photo'));

@@ -1,8 +1,38 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import type { FirebaseConnection } from '../../services/firebaseConnection';
+import { calculateBackoffMs, MINUTE_MS, SECOND_MS } from '@gwiji/domain';
+import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import { logFailure } from '../errors';
 
-/** After backgrounding or a network change the SDK can hold a dead stream, and its listeners go stale. */
-export async function restartFirestoreStreams({ firestore }: FirebaseConnection): Promise<void> {
+const STALL_POLICY = { initialDelayMs: 12 * SECOND_MS, maxDelayMs: 2 * MINUTE_MS };
+
+const restartCounts = new WeakMap<Firestore, number>();
+
+async function reconnectFirestore(firestore: Firestore): Promise<void> {
   // The SDK queues both calls in order, so a write that follows uses the new stream.
   await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+}
+
+/** After backgrounding or a network change the SDK can hold a dead stream, and its listeners go stale. */
+export function restartFirestoreStreams(firestore: Firestore): void {
+  restartCounts.set(firestore, (restartCounts.get(firestore) ?? 0) + 1);
+  reconnectFirestore(firestore).catch(logFailure('Restarting Firestore streams'));
+}
+
+/** Restarts the streams, with backoff, until the returned function reports that the server has answered. */
+export function startStallTimer(firestore: Firestore): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function scheduleRestart(retryIndex: number): void {
+    const restartCount = restartCounts.get(firestore);
+    timer = setTimeout(
+      () => {
+        // Listeners that stall together need one restart between them.
+        if (restartCounts.get(firestore) === restartCount) restartFirestoreStreams(firestore);
+        scheduleRestart(retryIndex + 1);
+      },
+      calculateBackoffMs(retryIndex, STALL_POLICY),
+    );
+  }
+
+  scheduleRestart(0);
+  return () => clearTimeout(timer);
 }

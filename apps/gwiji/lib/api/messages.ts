@@ -1,9 +1,12 @@
-import { DomainError, type ChatPath, type Message } from '@gwiji/domain';
+import { decodeDocument, DomainError, type ChatPath, type Message, type ReadCursor } from '@gwiji/domain';
 import {
   collection,
   doc,
   documentId,
   getCountFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
   query,
   serverTimestamp,
   setDoc,
@@ -11,7 +14,7 @@ import {
   type DocumentReference,
 } from 'firebase/firestore';
 import type { FirebaseConnection } from '../../services/firebaseConnection';
-import type { OutboxEntry } from '../outbox/outbox';
+import type { OutboxEntry } from '../outbox/outboxEntries';
 import { convertFirebaseError } from './firebaseErrors';
 import { createPagedSource } from './sources';
 
@@ -26,6 +29,25 @@ export function getMessagesSource({ firestore }: FirebaseConnection, chatPath: C
     direction: 'desc',
     pageSize: MESSAGE_PAGE_SIZE,
   });
+}
+
+/** Reads the newest page of the messages that were sent after `position`. */
+export async function fetchMessagesAfter(
+  { firestore }: FirebaseConnection,
+  chatPath: ChatPath,
+  position: Date,
+): Promise<Message[]> {
+  const { docs } = await getDocsFromServer(
+    query(
+      collection(firestore, chatPath, 'messages'),
+      where('sentAt', '>', position),
+      orderBy('sentAt', 'desc'),
+      limit(MESSAGE_PAGE_SIZE),
+    ),
+  );
+  return docs
+    .filter(({ metadata }) => !metadata.hasPendingWrites)
+    .map((snapshot) => decodeDocument<Message>(snapshot.id, snapshot.data()));
 }
 
 function isForbidden(error: unknown): boolean {
@@ -49,14 +71,13 @@ async function isStoredOnServer(reference: DocumentReference): Promise<boolean> 
 export async function storeMessage(
   { firestore }: FirebaseConnection,
   senderId: string,
-  { id, chatPath, body }: OutboxEntry,
+  { id, chatPath, content }: OutboxEntry,
 ): Promise<void> {
   const reference = doc(firestore, chatPath, 'messages', id);
   try {
     await setDoc(reference, {
+      ...content,
       senderId,
-      type: 'text',
-      body,
       sentAt: serverTimestamp(),
       deliveredAt: null,
       readAt: null,
@@ -69,11 +90,11 @@ export async function storeMessage(
   }
 }
 
-export function saveReadPosition(
+export function saveReadCursor(
   { firestore }: FirebaseConnection,
   chatPath: ChatPath,
   readerId: string,
-  readUpTo: Date,
+  positions: Omit<ReadCursor, 'id'>,
 ): Promise<void> {
-  return setDoc(doc(firestore, chatPath, 'readCursors', readerId), { readUpTo }, { merge: true });
+  return setDoc(doc(firestore, chatPath, 'readCursors', readerId), positions, { merge: true });
 }

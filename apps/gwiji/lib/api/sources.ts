@@ -8,17 +8,44 @@ import {
   query,
   startAfter,
   type DocumentReference,
+  type Firestore,
   type OrderByDirection,
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import type { Identified, ListObserver, ListSource } from '../cache/listSource';
+import { startStallTimer } from './connection';
 import { convertFirebaseError } from './firebaseErrors';
 
 const DEFAULT_PAGE_SIZE = 15;
 
 function decodeSnapshot<T>(snapshot: QueryDocumentSnapshot): T {
   return decodeDocument<T>(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' }));
+}
+
+/** A dead stream raises no error, so a listener without a first answer makes the SDK reconnect. */
+function addStallRecovery<T extends Identified>(firestore: Firestore, source: ListSource<T>): ListSource<T> {
+  return {
+    ...source,
+    listenToPage(bounds, observer) {
+      const stopTimer = startStallTimer(firestore);
+      const unsubscribe = source.listenToPage(bounds, {
+        onUnreachable: observer.onUnreachable,
+        onItems(items) {
+          stopTimer();
+          observer.onItems(items);
+        },
+        onError(error) {
+          stopTimer();
+          observer.onError(error);
+        },
+      });
+      return () => {
+        stopTimer();
+        unsubscribe();
+      };
+    },
+  };
 }
 
 function listenToQuery<T>(boundedQuery: Query, observer: ListObserver<T>): () => void {
@@ -59,7 +86,7 @@ export function createPagedSource<T extends Identified>({
   direction,
   pageSize = DEFAULT_PAGE_SIZE,
 }: PagedSourceOptions<T>): ListSource<T> {
-  return {
+  return addStallRecovery(baseQuery.firestore, {
     key,
     pageSize,
     listenToPage({ after, through }, observer) {
@@ -72,7 +99,7 @@ export function createPagedSource<T extends Identified>({
       );
       return listenToQuery(pageQuery, observer);
     },
-  };
+  });
 }
 
 /** A list that has at most `maxItemCount` documents and is read whole. */
@@ -81,16 +108,16 @@ export function createBoundedSource<T extends Identified>(
   baseQuery: Query,
   maxItemCount: number,
 ): ListSource<T> {
-  return {
+  return addStallRecovery(baseQuery.firestore, {
     key,
     pageSize: Infinity,
     listenToPage: (_bounds, observer) => listenToQuery(query(baseQuery, limit(maxItemCount)), observer),
-  };
+  });
 }
 
 /** One document, as a list that is empty when the document does not exist. */
 export function createDocumentSource<T extends Identified>(reference: DocumentReference): ListSource<T> {
-  return {
+  return addStallRecovery(reference.firestore, {
     key: reference.path,
     pageSize: Infinity,
     listenToPage: (_bounds, observer) =>
@@ -104,5 +131,5 @@ export function createDocumentSource<T extends Identified>(reference: DocumentRe
         },
         (error) => observer.onError(convertFirebaseError(error)),
       ),
-  };
+  });
 }

@@ -2,7 +2,7 @@ import { DomainError } from '@gwiji/domain';
 import { parse, stringify } from 'superjson';
 import type { LocalDatabase, SqlValue } from '../../services/localDatabase';
 
-type TableName = 'cached_queries' | 'drafts' | 'outbox';
+export type TableName = 'cached_media' | 'cached_queries' | 'chat_drafts' | 'drafts' | 'outbox';
 
 /** One user's rows of a key-value table. Values may contain Dates. */
 export class JsonTable {
@@ -43,10 +43,14 @@ export class JsonTable {
     await this.executeStatement(`DELETE FROM ${this.tableName} WHERE uid = ? AND key = ?`, key);
   }
 
+  async clearValues(): Promise<void> {
+    await this.executeStatement(`DELETE FROM ${this.tableName} WHERE uid = ?`);
+  }
+
   /** Deletes the user's rows and ignores later writes, which a late snapshot could otherwise make. */
   async clearAndClose(): Promise<void> {
     this.isClosed = true;
-    await this.executeStatement(`DELETE FROM ${this.tableName} WHERE uid = ?`);
+    await this.clearValues();
   }
 
   /** Binds the uid to the first placeholder of `sql`. */

@@ -75,6 +75,19 @@ export class LiveList<T extends Identified> {
     for (const page of this.pages) page.retryNow();
   };
 
+  /** Returns what the device holds of the list, without attaching a listener. */
+  async getKnownItems(): Promise<T[] | null> {
+    if (!this.knownItems) await this.loadStoredItems();
+    return this.knownItems;
+  }
+
+  /** Stores `items`, which are on the server but came from no listener, at the start of the list. */
+  async prependItems(items: T[]): Promise<void> {
+    await this.getKnownItems();
+    this.setKnownItems(removeDuplicates([...items, ...(this.knownItems ?? [])]));
+    this.publishState();
+  }
+
   private startListening(): void {
     if (!this.knownItems) void this.loadStoredItems();
     this.appendPage(null);
@@ -128,11 +141,13 @@ export class LiveList<T extends Identified> {
     const liveItems = this.getLiveItems();
     const mayContinue = this.isAwaitingPage() || this.getNextPageCursor() !== undefined;
     const continuation = mayContinue ? getContinuation(liveItems, this.knownItems ?? []) : [];
-    const mergedItems = removeDuplicates([...liveItems, ...continuation]);
-    if (shallow(mergedItems, this.knownItems)) return;
+    this.setKnownItems(removeDuplicates([...liveItems, ...continuation]));
+  }
 
-    this.knownItems = mergedItems;
-    this.storage.saveItems(mergedItems.slice(0, MAX_STORED_ITEM_COUNT));
+  private setKnownItems(items: T[]): void {
+    if (shallow(items, this.knownItems)) return;
+    this.knownItems = items;
+    this.storage.saveItems(items.slice(0, MAX_STORED_ITEM_COUNT));
   }
 
   private publishState(): void {

@@ -5,6 +5,8 @@ const MIGRATIONS = [
   `CREATE TABLE cached_queries (uid TEXT NOT NULL, key TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (uid, key));
    CREATE TABLE drafts (uid TEXT NOT NULL, key TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (uid, key));
    CREATE TABLE outbox (uid TEXT NOT NULL, key TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (uid, key));`,
+  `CREATE TABLE cached_media (uid TEXT NOT NULL, key TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (uid, key));
+   CREATE TABLE chat_drafts (uid TEXT NOT NULL, key TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (uid, key));`,
 ];
 
 export async function migrateDatabase(database: LocalDatabase): Promise<void> {

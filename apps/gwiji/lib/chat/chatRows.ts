@@ -1,17 +1,24 @@
-import { getDayKey, type Message } from '@gwiji/domain';
-import type { OutboxEntry } from '../outbox/outbox';
+import { getDayKey, type Message, type MessageContent } from '@gwiji/domain';
+import type { OutboxEntry } from '../outbox/outboxEntries';
 
 export type DeliveryStatus = 'queued' | 'failed' | 'sent' | 'delivered' | 'read';
 
+/** Each field is a primitive or an object that changes only with its message, so a row can be memoised. */
 export interface ChatRow {
   id: string;
   senderId: string;
-  body: string;
+  content: MessageContent;
   time: Date;
   /** Null for an incoming message. */
   deliveryStatus: DeliveryStatus | null;
+  /** Null until the server has the message. */
+  message: Message | null;
+  /** Null once the server has the message. */
   outboxEntry: OutboxEntry | null;
+  isNewestOwn: boolean;
   isFirstOfDay: boolean;
+  /** Whether the row above is from another sender or day. */
+  isFirstOfSender: boolean;
 }
 
 function getDeliveryStatus({ readAt, deliveredAt }: Message): DeliveryStatus {
@@ -24,9 +31,10 @@ export function buildChatRows(messages: Message[], entries: OutboxEntry[], userI
   const unsentRows = entries.map((entry) => ({
     id: entry.id,
     senderId: userId,
-    body: entry.body,
+    content: entry.content,
     time: entry.queuedAt,
     deliveryStatus: entry.errorCode ? ('failed' as const) : ('queued' as const),
+    message: null,
     outboxEntry: entry,
   }));
   // A listener reports a write before the server accepts it, so the outbox entry takes precedence.
@@ -35,14 +43,22 @@ export function buildChatRows(messages: Message[], entries: OutboxEntry[], userI
     .map((message) => ({
       id: message.id,
       senderId: message.senderId,
-      body: message.body,
+      content: message,
       time: message.sentAt,
       deliveryStatus: message.senderId === userId ? getDeliveryStatus(message) : null,
+      message,
       outboxEntry: null,
     }));
+  const newestOwnRow = storedRows.find(({ message }) => message.senderId === userId && !message.deletedAt);
 
   return [...unsentRows.reverse(), ...storedRows].map((row, index, rows) => {
     const olderRow = rows[index + 1];
-    return { ...row, isFirstOfDay: !olderRow || getDayKey(olderRow.time) !== getDayKey(row.time) };
+    const isFirstOfDay = !olderRow || getDayKey(olderRow.time) !== getDayKey(row.time);
+    return {
+      ...row,
+      isNewestOwn: row === newestOwnRow,
+      isFirstOfDay,
+      isFirstOfSender: isFirstOfDay || olderRow.senderId !== row.senderId,
+    };
   });
 }

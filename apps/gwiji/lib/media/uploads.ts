@@ -2,6 +2,7 @@ import { createUploadUrlRequestSchema, DomainError, parseOrThrow, type MediaDire
 import type { AppServices } from '../../services/appServices';
 import type { TransferOptions } from '../../services/fileTransfer';
 import { callFunction } from '../api/callables';
+import { rejectOnAbort } from './abortSignals';
 
 export interface LocalFile {
   uri: string;
@@ -17,7 +18,10 @@ export async function uploadMedia(
 ): Promise<string> {
   const sizeBytes = await fileTransfer.getSizeBytes(uri);
   const request = parseOrThrow(createUploadUrlRequestSchema, { ...directory, contentType, sizeBytes });
-  const { objectPath, ...target } = await callFunction(firebase, 'createUploadUrl', request);
+  const { objectPath, ...target } = await rejectOnAbort(
+    callFunction(firebase, 'createUploadUrl', request),
+    options.signal,
+  );
 
   const status = await fileTransfer.uploadFile(uri, target, options).catch((error: unknown) => {
     throw new DomainError('uploadFailed', `Upload of ${objectPath} failed: ${error}`);

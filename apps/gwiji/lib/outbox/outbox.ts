@@ -1,115 +1,144 @@
 import {
   calculateBackoffMs,
   DomainError,
-  messageBodySchema,
-  parseOrThrow,
   SECOND_MS,
   type ChatPath,
   type ErrorCode,
+  type MessageContent,
 } from '@gwiji/domain';
 import { randomUUID } from 'expo-crypto';
-import pTimeout from 'p-timeout';
+import pTimeout, { TimeoutError } from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
+import type { StoragePath, TransferOptions } from '../../services/fileTransfer';
 import type { JsonTable } from '../cache/jsonTable';
+import { toDomainError } from '../errors';
+import { OutboxEntries, type OutboxEntry } from './outboxEntries';
+import { RetryScheduler } from './retryScheduler';
 
-const ATTEMPT_TIMEOUT_MS = 20 * SECOND_MS;
-const RETRY_POLICY = { initialDelayMs: SECOND_MS, maxDelayMs: 30 * SECOND_MS };
+/** Each attempt gets longer, so a slow connection is not restarted for ever. */
+const WRITE_TIMEOUT_POLICY = { initialDelayMs: 8 * SECOND_MS, maxDelayMs: 60 * SECOND_MS };
 
-export interface OutboxEntry {
-  /** Also the id of the message document, which makes a retry idempotent. */
-  id: string;
-  chatPath: ChatPath;
-  body: string;
-  queuedAt: Date;
-  /** Set after a permanent refusal; the entry then waits for the user. */
-  errorCode: ErrorCode | null;
-}
+/** An upload starts again from its first byte, so further attempts are left to the user who pays for them. */
+const MAX_UPLOAD_RETRY_COUNT = 1;
+const TRANSIENT_ERROR_CODES: ErrorCode[] = ['uploadFailed', 'unreachable'];
 
 interface OutboxDependencies {
   table: JsonTable;
   isOnline(): boolean;
+  /** Resolves to the object path. */
+  uploadMedia(entry: OutboxEntry, options: TransferOptions): Promise<string>;
   /** Rejects with a DomainError for a permanent refusal. Any other rejection is retried. */
-  sendEntry(entry: OutboxEntry): Promise<void>;
+  storeMessage(entry: OutboxEntry): Promise<void>;
+  /** Runs once the server has the message and before its entry is deleted. */
+  onSent(entry: OutboxEntry): Promise<void>;
+  restartConnection(): void;
 }
 
-/** Stores each outgoing message in SQLite until the server has it. A chat sends one message at a time. */
+/**
+ * Stores each outgoing message in SQLite until the server has it. A chat writes one message at a time.
+ * Uploads run beside the writes, so a slow or failed one blocks nothing.
+ */
 export class Outbox {
-  readonly store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
-  private readonly sendingChatPaths = new Set<ChatPath>();
+  readonly entries: OutboxEntries;
+  /** The fraction that each running upload has sent, by entry id. */
+  readonly uploadProgress = createStore<Partial<Record<string, number>>>(() => ({}));
+  private readonly uploadControllers = new Map<string, AbortController>();
+  private readonly scheduler = new RetryScheduler(() => this.startPendingTasks());
   private isRunning = false;
-  private retryCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly dependencies: OutboxDependencies) {}
+  constructor(private readonly dependencies: OutboxDependencies) {
+    this.entries = new OutboxEntries(dependencies.table);
+  }
 
   async startSending(): Promise<void> {
     this.isRunning = true;
-    this.store.setState({ entries: await this.dependencies.table.listValues<OutboxEntry>() });
-    this.resumeSending();
+    await this.entries.loadEntries();
+    this.startPendingTasks();
   }
 
   stopSending(): void {
     this.isRunning = false;
-    clearTimeout(this.retryTimer);
+    this.scheduler.resetBackoffs();
   }
 
+  /** Retries at once, after a reconnect or a return to the foreground. */
   resumeSending(): void {
-    if (!this.isRunning || !this.dependencies.isOnline()) return;
-    for (const entry of this.store.getState().entries) {
-      if (!entry.errorCode && !this.sendingChatPaths.has(entry.chatPath)) void this.processEntry(entry);
-    }
+    this.scheduler.resetBackoffs();
+    this.startPendingTasks();
   }
 
-  /** Resolves once the text is on disk; only then may the composer clear it. */
-  async addText(chatPath: ChatPath, text: string): Promise<void> {
-    const body = parseOrThrow(messageBodySchema, text);
-    const entry: OutboxEntry = { id: randomUUID(), chatPath, body, queuedAt: new Date(), errorCode: null };
-    await this.dependencies.table.setValue(entry.id, entry);
-    this.store.setState(({ entries }) => ({ entries: [...entries, entry] }));
-    this.resumeSending();
+  /** Resolves once the message is on disk; only then may the composer clear it. */
+  async addMessage(chatPath: ChatPath, content: MessageContent, filePath: StoragePath | null): Promise<void> {
+    await this.entries.addEntry({
+      id: randomUUID(),
+      chatPath,
+      content,
+      filePath,
+      queuedAt: new Date(),
+      errorCode: null,
+    });
+    this.startPendingTasks();
   }
 
   async retryEntry(entry: OutboxEntry): Promise<void> {
-    await this.replaceEntry({ ...entry, errorCode: null });
-    this.resumeSending();
+    await this.entries.replaceEntry({ ...entry, errorCode: null });
+    this.startPendingTasks();
   }
 
-  async deleteEntry(entryId: string): Promise<void> {
-    await this.dependencies.table.deleteValue(entryId);
-    this.store.setState(({ entries }) => ({ entries: entries.filter(({ id }) => id !== entryId) }));
+  /** The entry stays, as failed. */
+  cancelUpload(entryId: string): void {
+    this.uploadControllers.get(entryId)?.abort();
   }
 
-  private async replaceEntry(nextEntry: OutboxEntry): Promise<void> {
-    await this.dependencies.table.setValue(nextEntry.id, nextEntry);
-    this.store.setState(({ entries }) => ({
-      entries: entries.map((entry) => (entry.id === nextEntry.id ? nextEntry : entry)),
-    }));
+  cancelAllUploads(): void {
+    for (const controller of this.uploadControllers.values()) controller.abort();
   }
 
-  private async deliverEntry(entry: OutboxEntry): Promise<void> {
+  private startPendingTasks(): void {
+    if (!this.isRunning || !this.dependencies.isOnline()) return;
+    for (const entry of this.entries.store.getState().entries) {
+      if (entry.errorCode) continue;
+      if (entry.filePath && !entry.content.mediaUrl) {
+        void this.scheduler.startTask(entry.id, (failureCount) => this.uploadEntry(entry, failureCount));
+      } else {
+        void this.scheduler.startTask(entry.chatPath, (failureCount) => this.writeEntry(entry, failureCount));
+      }
+    }
+  }
+
+  private async uploadEntry(entry: OutboxEntry, failureCount: number): Promise<void> {
+    const controller = new AbortController();
+    const onProgress = (fraction?: number) => this.uploadProgress.setState({ [entry.id]: fraction });
+    this.uploadControllers.set(entry.id, controller);
+    onProgress(0);
     try {
-      await pTimeout(this.dependencies.sendEntry(entry), { milliseconds: ATTEMPT_TIMEOUT_MS });
+      const mediaUrl = await this.dependencies.uploadMedia(entry, { onProgress, signal: controller.signal });
+      await this.entries.replaceEntry({ ...entry, content: { ...entry.content, mediaUrl } });
     } catch (error) {
-      if (!(error instanceof DomainError)) throw error;
-      return this.replaceEntry({ ...entry, errorCode: error.errorCode });
+      const errorCode = controller.signal.aborted ? 'uploadCancelled' : toDomainError(error).errorCode;
+      const canRetry = failureCount < MAX_UPLOAD_RETRY_COUNT || !this.dependencies.isOnline();
+      if (canRetry && TRANSIENT_ERROR_CODES.includes(errorCode)) throw error;
+      await this.entries.replaceEntry({ ...entry, errorCode });
+    } finally {
+      this.uploadControllers.delete(entry.id);
+      onProgress(undefined);
     }
-    await this.deleteEntry(entry.id);
   }
 
-  private async processEntry(entry: OutboxEntry): Promise<void> {
-    this.sendingChatPaths.add(entry.chatPath);
-    const [{ status }] = await Promise.allSettled([this.deliverEntry(entry)]);
-    this.sendingChatPaths.delete(entry.chatPath);
-
-    if (status === 'fulfilled') {
-      this.retryCount = 0;
-      this.resumeSending();
-    } else if (this.isRunning) {
-      clearTimeout(this.retryTimer);
-      this.retryTimer = setTimeout(
-        () => this.resumeSending(),
-        calculateBackoffMs(this.retryCount++, RETRY_POLICY),
-      );
+  private async writeEntry(entry: OutboxEntry, failureCount: number): Promise<void> {
+    const { storeMessage, onSent, restartConnection } = this.dependencies;
+    try {
+      await pTimeout(storeMessage(entry), {
+        milliseconds: calculateBackoffMs(failureCount, WRITE_TIMEOUT_POLICY),
+      });
+    } catch (error) {
+      if (error instanceof DomainError)
+        return this.entries.replaceEntry({ ...entry, errorCode: error.errorCode });
+      // A stream can die while the phone reports a connection, and the retry would wait on the same stream.
+      if (error instanceof TimeoutError && this.isRunning) restartConnection();
+      throw error;
     }
+    await onSent(entry);
+    await this.entries.deleteEntry(entry.id);
   }
 }

@@ -67,8 +67,7 @@ export const chat = {
   transfer: {
     open: { photo: 'Open photo', clip: 'Play clip', file: 'Open file' },
     download: 'Download, {{size}}',
-    cancelDownload: 'Cancel download',
-    cancelUpload: 'Cancel upload',
+    cancel: { download: 'Cancel download', upload: 'Cancel upload' },
     progress: '{{percent}}% of {{size}}',
   },
   savedReplies: {

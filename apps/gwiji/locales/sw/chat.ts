@@ -68,8 +68,7 @@ export const chat: typeof english = {
   transfer: {
     open: { photo: 'Fungua picha', clip: 'Tazama video', file: 'Fungua faili' },
     download: 'Pakua, {{size}}',
-    cancelDownload: 'Ghairi upakuaji',
-    cancelUpload: 'Ghairi upakiaji',
+    cancel: { download: 'Ghairi upakuaji', upload: 'Ghairi upakiaji' },
     progress: '{{percent}}% ya {{size}}',
   },
   savedReplies: {

@@ -22,11 +22,17 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
       {thread.kind === 'question' && <PaymentBanner thread={thread} />}
       <ChatView
         chatPath={chatPath}
+        counterpartName={thread.studentName}
+        isReadOnly={isThreadFinished(thread)}
         footer={
           isThreadFinished(thread) ? (
             <FinishedThreadNotice thread={thread} />
           ) : (
-            <Composer chatPath={chatPath} placeholder={t('threads.reply')} />
+            <Composer
+              chatPath={chatPath}
+              counterpartName={thread.studentName}
+              placeholder={t('threads.reply')}
+            />
           )
         }
       />

@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEvent } from 'expo';
+import { Image } from 'expo-image';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Zoom from 'react-native-zoom-reanimated';
+import { StateMessage } from '../common/StateMessage';
+
+const MAX_ZOOM_SCALE = 6;
+
+/** Zooms with a pinch or a double tap. */
+export function ZoomablePhoto({ uri }: { uri: string }) {
+  const { t } = useTranslation();
+  return (
+    <Zoom maxScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.media}>
+      <Image
+        source={uri}
+        accessibilityLabel={t('chat.types.photo')}
+        contentFit="contain"
+        cachePolicy="none"
+        allowDownscaling={false}
+        style={styles.media}
+      />
+    </Zoom>
+  );
+}
+
+export function ClipPlayer({ uri }: { uri: string }) {
+  const { t } = useTranslation();
+  const player = useVideoPlayer(uri);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const isFocused = useIsFocused();
+
+  // An incoming call covers the screen without unmounting it.
+  useEffect(() => {
+    if (isFocused) player.play();
+    else player.pause();
+  }, [isFocused, player]);
+
+  if (status === 'error') {
+    return (
+      <StateMessage
+        icon="video-off-outline"
+        color="textSecondary"
+        title={t('common.loadFailed')}
+        body={t('errors.playbackFailed')}
+      />
+    );
+  }
+  return (
+    <View style={styles.frame}>
+      <VideoView player={player} nativeControls contentFit="contain" style={styles.media} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 }, media: { width: '100%', height: '100%' } });
