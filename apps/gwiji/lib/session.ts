@@ -74,12 +74,16 @@ export class Session {
     };
   }
 
-  /** Removes everything that the device holds for this expert, queued messages included, and signs out. */
-  async signOut(): Promise<void> {
+  /** Removes everything that the device holds for this expert, queued messages included. */
+  async clearLocalData(): Promise<void> {
     this.outbox.stopSending();
     this.outbox.cancelAllUploads();
     await Promise.all(this.tables.map((table) => table.clearAndClose()));
     await Promise.all([this.attachmentFiles.clearFiles(), this.mediaCache.clearFiles()]);
+  }
+
+  async signOut(): Promise<void> {
+    await this.clearLocalData();
     await signOutUser(this.firebase);
   }
 
