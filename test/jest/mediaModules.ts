@@ -29,7 +29,7 @@ const createPlayerMock = () => ({
   release: jest.fn(),
 });
 
-/** The recorder of every composer. A test sets the recorded time with `jest.replaceProperty`. */
+/** The recorder of every composer. A test sets the recorded time through `durationMillis`. */
 export const audioRecorder = {
   uri: 'data:audio/mp4,voice',
   durationMillis: 5_000,
