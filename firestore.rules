@@ -61,7 +61,7 @@ service cloud.firestore {
         && isIntegerInRange(expert.minCallMinutes, 5, 60)
         && expert.bookingsPaused is bool
         && isValidPushToken(expert.get('pushToken', null), expert.get('pushPlatform', null))
-        && isValidPreferenceList(expert.get('disabledNotifications', []))
+        && (isUnchanged('disabledNotifications') || isValidPreferenceList(expert.disabledNotifications))
         && expert.locale in ['en', 'sw'];
     }
 
