@@ -7,6 +7,7 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import { createSmtpEmailSender } from './emailSender';
 import { createBucketMediaStore } from './mediaStore';
 import { createHttpPaymentsGateway } from './paymentsGateway';
+import { createHttpPushSender } from './pushSender';
 import { systemClock, type ServerServices } from './serverServices';
 import { assertParametersSet, getEnvironmentSetting, PARAMETER_NAMES } from './settings';
 import { createHttpSmsSender } from './smsSender';
@@ -26,6 +27,7 @@ export function createProductionServices(): ServerServices {
     paymentsGateway: createHttpPaymentsGateway(getEnvironmentSetting),
     emailSender: createSmtpEmailSender(getEnvironmentSetting),
     smsSender: createHttpSmsSender(getEnvironmentSetting),
+    pushSender: createHttpPushSender(getEnvironmentSetting),
     mediaStore: createBucketMediaStore(getStorage(app)),
     getSetting: getEnvironmentSetting,
     getFunctionOptions: (secretNames = []) => ({

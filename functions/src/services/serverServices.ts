@@ -4,6 +4,7 @@ import type { GlobalOptions } from 'firebase-functions/options';
 import type { EmailSender } from './emailSender';
 import type { MediaStore } from './mediaStore';
 import type { PaymentsGateway } from './paymentsGateway';
+import type { PushSender } from './pushSender';
 import type { GetSetting, SecretName } from './settings';
 import type { SmsSender } from './smsSender';
 
@@ -21,6 +22,7 @@ export interface ServerServices {
   paymentsGateway: PaymentsGateway;
   emailSender: EmailSender;
   smsSender: SmsSender;
+  pushSender: PushSender;
   mediaStore: MediaStore;
   getSetting: GetSetting;
   /** Returns the deployment options of a function that reads `secretNames`. */

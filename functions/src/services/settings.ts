@@ -1,7 +1,7 @@
-export const PARAMETER_NAMES = ['PAYMENTS_URL', 'SMS_URL', 'EMAIL_FROM', 'TURN_URLS'] as const;
+export const PARAMETER_NAMES = ['PAYMENTS_URL', 'SMS_URL', 'EMAIL_FROM', 'TURN_URLS', 'PUSH_URL'] as const;
 
 export type SecretName =
-  'SIGN_IN_CODE_SECRET' | 'PAYMENTS_SECRET' | 'SMS_SECRET' | 'SMTP_URL' | 'TURN_SECRET';
+  'SIGN_IN_CODE_SECRET' | 'PAYMENTS_SECRET' | 'SMS_SECRET' | 'SMTP_URL' | 'TURN_SECRET' | 'PUSH_SECRET';
 export type SettingName = (typeof PARAMETER_NAMES)[number] | SecretName;
 
 /** Services read settings at each use, because a secret exists only inside the functions that bind it. */
