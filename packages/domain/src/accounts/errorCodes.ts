@@ -1,1 +1,8 @@
-export const ACCOUNT_ERROR_CODES = [] as const;
+export const ACCOUNT_ERROR_CODES = [
+  'partnerIdRequired',
+  'partnerIdTooLong',
+  'reportCategoryRequired',
+  'reportDetailsRequired',
+  'deletionBlocked',
+  'forfeitedBalanceChanged',
+] as const;
