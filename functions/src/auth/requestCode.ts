@@ -101,9 +101,7 @@ export async function requestCode(
   try {
     await sendToContact(services, contact, CODE_MESSAGES[locale](code));
   } catch (error) {
-    // An SMTP refusal quotes the recipient.
-    const cause = String(error).replaceAll(contact.address, '[contact]');
-    logger.error('Sign-in code delivery failed.', { contactKind: contact.kind, cause });
+    logger.error('Sign-in code delivery failed.', { contactKind: contact.kind, cause: String(error) });
     await getSignInCodeReference(services, contact).update({ resendAllowedAt: services.clock.getNow() });
     throw new DomainError('codeDeliveryFailed', `The ${contact.kind} sender did not accept the message.`);
   }
