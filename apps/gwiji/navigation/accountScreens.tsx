@@ -1,3 +1,16 @@
-export type AccountRoutes = Record<never, never>;
+import type { ReportTarget } from '../lib/accounts/reportTarget';
+import { BlockedStudentsScreen } from '../screens/accounts/BlockedStudentsScreen';
+import { ReportScreen } from '../screens/accounts/ReportScreen';
+import { Stack } from './routes';
 
-export const accountScreens = <></>;
+export type AccountRoutes = {
+  Report: ReportTarget;
+  BlockedStudents: undefined;
+};
+
+export const accountScreens = (
+  <>
+    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="BlockedStudents" component={BlockedStudentsScreen} />
+  </>
+);
