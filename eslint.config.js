@@ -52,6 +52,8 @@ export default defineConfig(
   },
   // Only the app's bundler inlines environment variables.
   { files: ['functions/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
+  // The functions log through the structured logger.
+  { files: ['functions/src/**'], ignores: TEST_FILES, rules: { 'no-console': 'error' } },
   restrictImports('{packages,functions/src}/**/*.ts'),
   restrictImports('apps/gwiji/**/*.{ts,tsx}', FIREBASE_IMPORTS),
   restrictImports('apps/gwiji/screens/**', FIREBASE_IMPORTS, forbidLayers('lib/api')),
