@@ -27,8 +27,26 @@ export async function executeTransfer(services: ServerServices, transfer: Paymen
   await applyTransferResult(services, transfer.id, await sendToGateway(services.paymentsGateway, transfer));
 }
 
+/**
+ * Applies the result that a callback reports. A delayed `failed` may have been superseded, and nothing polls a
+ * failed transfer, so the gateway is asked before that result is accepted.
+ */
+export async function applyReportedResult(
+  services: ServerServices,
+  transfer: PaymentTransfer,
+  reportedResult: TransferResult,
+): Promise<void> {
+  const isNewFailure = reportedResult.state === 'failed' && transfer.state === 'pending';
+  const currentResult = isNewFailure ? await sendToGateway(services.paymentsGateway, transfer) : null;
+  await applyTransferResult(
+    services,
+    transfer.id,
+    currentResult?.state === 'completed' ? currentResult : reportedResult,
+  );
+}
+
 /** Settles a transfer and executes the refund that its settlement may create. */
-export async function applyTransferResult(
+async function applyTransferResult(
   services: ServerServices,
   transferId: string,
   result: TransferResult,

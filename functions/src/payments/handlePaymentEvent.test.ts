@@ -79,6 +79,15 @@ describe('handlePaymentEvent', () => {
     expect(await getBalanceTzs(services, expertId)).toBe(4_250);
   });
 
+  it('ignores a delayed failure of a payment that has since completed at the gateway', async () => {
+    services.paymentsGateway.settleTransfer(paymentId, 'completed');
+
+    expect(await deliverEvent(signPaymentEvent(services, { ...event, state: 'failed' }))).toEqual({
+      status: 200,
+      balanceTzs: 4_250,
+    });
+  });
+
   it('ignores a failure that follows a completion', async () => {
     await settleAtGateway(services, paymentId, 'completed');
 

@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import type { ServerServices } from '../services/serverServices';
 import { isSignatureValid, type SignedMessage } from '../services/signedHttp';
 import { applyTopUpEvent } from '../wallet/applyTopUpEvent';
-import { applyTransferResult } from './executeTransfer';
+import { applyReportedResult } from './executeTransfer';
 import {
   parsePaymentEvent,
   STATUS_BY_EVENT_RESULT,
@@ -24,7 +24,7 @@ async function applyTransferEvent(
     return 'amountMismatch';
   }
 
-  await applyTransferResult(services, transfer.id, event);
+  await applyReportedResult(services, transfer, event);
   return 'accepted';
 }
 
