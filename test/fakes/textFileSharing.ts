@@ -1,3 +1,5 @@
+/** A TextFileSharing that records its files. */
 export function createFakeTextFileSharing() {
-  return {};
+  const sharedFiles = [];
+  return { sharedFiles, shareFile: async (file) => void sharedFiles.push(file) };
 }

@@ -1,8 +1,10 @@
 import {
+  formatTzs,
   PAYOUT_FAILURE_REASONS,
   PAYOUT_NETWORK_NAMES,
   type PayoutDestination,
   type WalletTxn,
+  type WithdrawalTxn,
 } from '@gwiji/domain';
 import type { TFunction } from 'i18next';
 
@@ -14,10 +16,14 @@ export function formatDestination({ network, maskedAccount }: PayoutDestination,
   return `${providerName} ${maskedAccount.replace(' ', NO_BREAK_SPACE)}`;
 }
 
-export function describeFailure(failureReason: string | null, t: TFunction): string {
-  return t(
-    `wallet.failureReasons.${PAYOUT_FAILURE_REASONS.find((reason) => reason === failureReason) ?? 'other'}`,
-  );
+export function describeWithdrawalState(
+  { state, failureReason, breakdown }: WithdrawalTxn,
+  t: TFunction,
+): string {
+  if (state !== 'failed') return t(`wallet.result.${state}Body`);
+  const knownReason = PAYOUT_FAILURE_REASONS.find((reason) => reason === failureReason) ?? 'other';
+  const consequence = t('wallet.result.failedBody', { amount: formatTzs(breakdown.grossTzs) });
+  return `${t(`wallet.failureReasons.${knownReason}`)} ${consequence}`;
 }
 
 export function describeTxn(txn: WalletTxn, t: TFunction): { title: string; detail: string } {

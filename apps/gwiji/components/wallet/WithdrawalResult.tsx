@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWalletTxn } from '../../hooks/wallet/useWalletTxns';
+import { playHapticFeedback } from '../../lib/haptics';
+import { describeWithdrawalState } from '../../lib/wallet/descriptions';
+import { ActionButton } from '../common/ActionButton';
+import { ScrollContent } from '../common/ScrollContent';
+import { StateMessage } from '../common/StateMessage';
+import { STATE_APPEARANCE } from './appearance';
+import { WithdrawalDetails } from './WithdrawalReceipt';
+import { WithdrawalAmounts } from './WithdrawalSummary';
+
+/** Follows a withdrawal from pending to its final state. */
+export function WithdrawalResult({ withdrawalId, onRestart }: { withdrawalId: string; onRestart(): void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { txn } = useWalletTxn(withdrawalId);
+  const withdrawal = txn?.type === 'withdrawal' ? txn : null;
+  // The server has accepted the withdrawal, so it counts as pending until its row arrives.
+  const state = withdrawal?.state ?? 'pending';
+
+  useEffect(() => {
+    if (state !== 'pending') playHapticFeedback(state === 'completed' ? 'success' : 'failure');
+  }, [state]);
+
+  return (
+    <ScrollContent
+      footer={
+        <>
+          {state === 'failed' && <ActionButton label={t('common.tryAgain')} onPress={onRestart} />}
+          <ActionButton
+            variant={state === 'failed' ? 'secondary' : 'primary'}
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+        </>
+      }
+    >
+      <View aria-live="polite">
+        <StateMessage
+          {...STATE_APPEARANCE[state]}
+          title={t(`wallet.result.${state}`)}
+          body={withdrawal ? describeWithdrawalState(withdrawal, t) : t('wallet.result.pendingBody')}
+        />
+      </View>
+      {withdrawal && state !== 'failed' && <WithdrawalAmounts amounts={withdrawal.breakdown} state={state} />}
+      {withdrawal && <WithdrawalDetails txn={withdrawal} />}
+    </ScrollContent>
+  );
+}
