@@ -162,3 +162,58 @@ describe('verification', () => {
     expect(screen.getByText(/New bookings are stopped/)).toBeVisible();
   });
 });
+
+describe('editing a verified profile', () => {
+  async function launchIntoEditor() {
+    const launch = await launchAsExpert();
+    await pressTab('Settings');
+    await pressButton('Dr. Amina Mwakyusa');
+    await pressButton('Edit profile');
+    return launch;
+  }
+
+  it('publishes a new photo and bio without a review', async () => {
+    const { expertId } = await launchIntoEditor();
+
+    await uploadFile('Profile photo', 'Choose a photo');
+    await enterText('Short bio', 'I now teach biostatistics.');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('This is what students see.')).toBeVisible();
+    await waitFor(async () =>
+      expect(await runAction('getPublicProfile', { expertId })).toMatchObject({
+        bio: 'I now teach biostatistics.',
+        photoUrl: expect.stringContaining(`profilePhotos/${expertId}/`),
+      }),
+    );
+  });
+
+  it('cannot save a new name without a review', async () => {
+    await launchIntoEditor();
+
+    await enterText('Short bio', 'I now teach biostatistics.');
+    await enterText('Your name', 'Prof. Amina Mwakyusa');
+
+    expect(await screen.findByText(/your profile needs a new review/)).toBeVisible();
+    expect(screen.queryByText('Save changes')).toBeNull();
+  });
+
+  it('does not count a trailing space in the name as a change', async () => {
+    await launchIntoEditor();
+
+    await enterText('Your name', 'Dr. Amina Mwakyusa ');
+    await enterText('Short bio', 'I now teach biostatistics.');
+
+    expect(await screen.findByText('Save changes')).toBeVisible();
+  });
+
+  it('restores the saved profile on request', async () => {
+    await launchIntoEditor();
+    await enterText('Your name', 'Prof. Amina Mwakyusa');
+
+    await pressButton('Undo my changes');
+    await pressButton('Discard');
+
+    expect(await screen.findByDisplayValue('Dr. Amina Mwakyusa')).toBeVisible();
+  });
+});

@@ -10,16 +10,16 @@ import { useBackButton } from '../../hooks/common/useBackButton';
 import { UploadCountContext } from '../../hooks/profile/useFileUpload';
 import type { ProfileEditorInput } from '../../hooks/profile/useProfileDraft';
 import { useProfileEditor } from '../../hooks/profile/useProfileEditor';
-import { ActionButton } from '../common/ActionButton';
-import { ConfirmationSheet } from '../common/ConfirmationSheet';
-import { OnlineActionButton } from '../common/OnlineActionButton';
 import { contentStyles, ScrollContent } from '../common/ScrollContent';
 import { ThemedText } from '../common/ThemedText';
+import { TintedBanner } from '../common/TintedBanner';
 import { BackBar } from '../common/TitleBar';
 import { AccountMenu } from '../settings/AccountMenu';
 import { AboutStep } from './AboutStep';
 import { AvailabilityStep } from './AvailabilityStep';
 import { CredentialsStep } from './CredentialsStep';
+import { DiscardEditsButton } from './DiscardEditsButton';
+import { ProfileEditorFooter } from './ProfileEditorFooter';
 import { RateFields } from './RateFields';
 
 const STEP_COMPONENTS = {
@@ -29,37 +29,14 @@ const STEP_COMPONENTS = {
   availability: AvailabilityStep,
 };
 
-export function ProfileEditor({ input, onSubmitted }: { input: ProfileEditorInput; onSubmitted(): void }) {
+export function ProfileEditor({ input }: { input: ProfileEditorInput }) {
   const { t } = useTranslation();
-  const isVerified = useExpert().status === 'verified';
-  const editor = useProfileEditor(input, onSubmitted);
-  const { stepName, stepIndex, stepCount, submission, hasErrors } = editor;
+  const { status } = useExpert();
+  const editor = useProfileEditor(input);
+  const { stepName, stepIndex, stepCount, needsReview } = editor;
   const [uploadCount, setUploadCount] = useState(0);
-  const [isWarningOpen, setIsWarningOpen] = useState(false);
   const StepFields = STEP_COMPONENTS[stepName];
   useBackButton(useIsFocused() && stepIndex > 0, editor.openPreviousStep);
-
-  const footer = editor.isLastStep ? (
-    <OnlineActionButton
-      label={t('profile.submit')}
-      action={submission}
-      isDisabled={hasErrors}
-      onPress={isVerified ? () => setIsWarningOpen(true) : submission.runAction}
-    />
-  ) : (
-    <>
-      {hasErrors && (
-        <ThemedText variant="detail" color="textSecondary" align="center">
-          {t('profile.fixFields')}
-        </ThemedText>
-      )}
-      <ActionButton
-        label={t('common.continue')}
-        isDisabled={hasErrors || uploadCount > 0}
-        onPress={editor.openNextStep}
-      />
-    </>
-  );
 
   return (
     <FormProvider {...editor.form}>
@@ -72,28 +49,29 @@ export function ProfileEditor({ input, onSubmitted }: { input: ProfileEditorInpu
       <View aria-hidden style={contentStyles.fixed}>
         <ProgressBar progress={(stepIndex + 1) / stepCount} style={styles.progressBar} />
       </View>
-      <ScrollContent key={stepName} footer={footer}>
+      <ScrollContent
+        key={stepName}
+        footer={<ProfileEditorFooter editor={editor} isUploading={uploadCount > 0} />}
+      >
         <View>
           <ThemedText role="heading" variant="headline">
             {t(`profile.steps.${stepName}.title`)}
           </ThemedText>
           <ThemedText color="textSecondary">{t(`profile.steps.${stepName}.body`)}</ThemedText>
         </View>
+        {status === 'verified' && (
+          <TintedBanner
+            icon={needsReview ? 'alert-outline' : 'check-decagram-outline'}
+            color={needsReview ? 'accentText' : 'info'}
+          >
+            {needsReview ? t('profile.reverification.required') : t('profile.reverification.hint')}
+          </TintedBanner>
+        )}
         <UploadCountContext value={setUploadCount}>
           <StepFields />
         </UploadCountContext>
+        {editor.isEdited && status !== 'draft' && <DiscardEditsButton onDiscard={editor.discardEdits} />}
       </ScrollContent>
-      {isWarningOpen && (
-        <ConfirmationSheet
-          title={t('profile.reverification.title')}
-          body={t('profile.reverification.body')}
-          confirmLabel={t('profile.reverification.confirm')}
-          isRunning={submission.isRunning}
-          error={submission.error}
-          onConfirm={submission.runAction}
-          onDismiss={() => setIsWarningOpen(false)}
-        />
-      )}
     </FormProvider>
   );
 }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import {
   getCredentialsSource,
   getExpertSource,
+  getPublicProfileSource,
   getSlotsSource,
   saveExpertSettings,
   saveSlots,
@@ -14,6 +15,11 @@ import { useLiveDocument, useLiveList } from '../common/useLiveList';
 export function useExpertDocument() {
   const { firebase, expertId } = useSession();
   return useLiveDocument(getExpertSource(firebase, expertId));
+}
+
+export function usePublicProfile() {
+  const { firebase, expertId } = useSession();
+  return useLiveDocument(getPublicProfileSource(firebase, expertId));
 }
 
 export function useCredentials() {

@@ -1,26 +1,23 @@
-import { parseOrThrow } from '@gwiji/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { callFunction } from '../../lib/api/callables';
+import { useForm, useWatch } from 'react-hook-form';
 import { logFailure } from '../../lib/errors';
-import { playHapticFeedback } from '../../lib/haptics';
+import { classifyChange, isReviewRequired } from '../../lib/profile/profileChanges';
 import {
   getEditedValues,
   PROFILE_DRAFT_KEY,
   PROFILE_STEPS,
   profileFormSchema,
   type ProfileDraft,
+  type ProfileFormValues,
 } from '../../lib/profile/profileForm';
-import { useSession } from '../app/useSession';
-import { useAsyncAction } from '../common/useAsyncAction';
+import { useExpert, useSession } from '../app/useSession';
 import type { ProfileEditorInput } from './useProfileDraft';
+import { useProfileSubmission } from './useProfileSubmission';
 
-export function useProfileEditor(
-  { draft, savedValues: currentSavedValues }: ProfileEditorInput,
-  onSubmitted: () => void,
-) {
-  const { firebase, drafts } = useSession();
+export function useProfileEditor({ draft, savedValues: currentSavedValues }: ProfileEditorInput) {
+  const { drafts } = useSession();
+  const { status } = useExpert();
   const [savedValues] = useState(currentSavedValues);
   const [stepIndex, setStepIndex] = useState(draft.stepIndex);
   const form = useForm({
@@ -44,11 +41,10 @@ export function useProfileEditor(
     return form.subscribe({ formState: { values: true }, callback: saveDraft });
   }, [drafts, form, savedValues, stepIndex]);
 
-  const submission = useAsyncAction(async () => {
-    await callFunction(firebase, 'submitProfile', parseOrThrow(profileFormSchema, form.getValues()));
-    await drafts.deleteValue(PROFILE_DRAFT_KEY);
-    playHapticFeedback('success');
-    onSubmitted();
+  const { submission, saving } = useProfileSubmission(form.getValues, savedValues);
+  const change = useWatch({
+    control: form.control,
+    compute: (values: ProfileFormValues) => classifyChange(getEditedValues(values, savedValues)),
   });
 
   async function openNextStep(): Promise<void> {
@@ -64,6 +60,13 @@ export function useProfileEditor(
     hasErrors: isLastStep ? !isValid : step.fieldNames.some((name) => errors[name]),
     openNextStep,
     openPreviousStep: () => setStepIndex(stepIndex - 1),
+    isValid,
+    isEdited: change !== 'none',
+    needsReview: isReviewRequired(status, change),
+    discardEdits: () => form.reset(savedValues),
     submission,
+    saving,
   };
 }
+
+export type ProfileEditorState = ReturnType<typeof useProfileEditor>;

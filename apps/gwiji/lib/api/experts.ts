@@ -8,6 +8,7 @@ import {
   type Credential,
   type Expert,
   type ExpertSettings,
+  type PublicProfile,
   type StoredSlot,
 } from '@gwiji/domain';
 import { collection, doc, query, where } from 'firebase/firestore';
@@ -22,6 +23,10 @@ export function queryByExpert({ firestore }: FirebaseConnection, path: string, e
 
 export function getExpertSource({ firestore }: FirebaseConnection, expertId: string) {
   return createDocumentSource<Expert>(doc(firestore, 'experts', expertId));
+}
+
+export function getPublicProfileSource({ firestore }: FirebaseConnection, expertId: string) {
+  return createDocumentSource<PublicProfile>(doc(firestore, 'publicProfiles', expertId));
 }
 
 export function getCredentialsSource(firebase: FirebaseConnection, expertId: string) {

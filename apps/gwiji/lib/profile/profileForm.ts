@@ -79,12 +79,20 @@ export function buildProfileFormValues(
   };
 }
 
+/** Surrounding spaces, and the order in which disciplines were tapped, are not edits. */
+function serializeField(values: ProfileFormValues, name: keyof ProfileFormValues): string {
+  const fieldValue = name === 'disciplines' ? [...values.disciplines].sort() : values[name];
+  return JSON.stringify(fieldValue, (_key, value: unknown) =>
+    typeof value === 'string' ? value.trim() : value,
+  );
+}
+
 export function getEditedValues(
   values: ProfileFormValues,
   savedValues: ProfileFormValues,
 ): Partial<ProfileFormValues> {
   const editedNames = PROFILE_STEPS.flatMap((step) => step.fieldNames).filter(
-    (name) => JSON.stringify(values[name]) !== JSON.stringify(savedValues[name]),
+    (name) => serializeField(values, name) !== serializeField(savedValues, name),
   );
   return Object.fromEntries(editedNames.map((name) => [name, values[name]]));
 }

@@ -85,7 +85,11 @@ export const profile = {
   },
   fixFields: 'Fix the marked fields to continue.',
   submit: 'Submit for verification',
+  saveChanges: 'Save changes',
+  discardEdits: 'Undo my changes',
   reverification: {
+    hint: 'Photo, bio, rates and hours save at once. Your name, fields and documents need a review.',
+    required: 'You changed your name, fields or documents, so your profile needs a new review.',
     title: 'Start a new review?',
     body: 'Your badge and new bookings stop until we approve the changes. Your current work and your wallet stay open.',
     confirm: 'Submit changes',
@@ -93,7 +97,9 @@ export const profile = {
   preview: {
     public: 'This is what students see.',
     hidden: 'Students cannot see your profile or rates until you are verified.',
-    rates: 'Rates',
+    rates: 'Rates and hours',
+    groups: 'Groups',
+    amountPerMonth: '{{amount}} a month',
     credentials: 'Credentials',
   },
   errors: {

@@ -89,7 +89,11 @@ export const profile: typeof english = {
   },
   fixFields: 'Rekebisha sehemu zenye alama ili kuendelea.',
   submit: 'Wasilisha uthibitishwe',
+  saveChanges: 'Hifadhi mabadiliko',
+  discardEdits: 'Tengua mabadiliko yangu',
   reverification: {
+    hint: 'Picha, maelezo, bei na muda huhifadhiwa papo hapo. Jina, fani na nyaraka huhitaji ukaguzi.',
+    required: 'Umebadilisha jina, fani au nyaraka zako, kwa hiyo wasifu wako unahitaji ukaguzi mpya.',
     title: 'Uanzishe ukaguzi mpya?',
     body: 'Beji yako na maombi mapya vitasimama hadi tuidhinishe mabadiliko. Kazi ulizonazo na pochi yako vitaendelea.',
     confirm: 'Wasilisha mabadiliko',
@@ -97,7 +101,9 @@ export const profile: typeof english = {
   preview: {
     public: 'Hivi ndivyo wanafunzi wanavyokuona.',
     hidden: 'Wanafunzi hawaoni wasifu wala bei zako hadi uthibitishwe.',
-    rates: 'Bei',
+    rates: 'Bei na muda',
+    groups: 'Vikundi',
+    amountPerMonth: '{{amount}} kwa mwezi',
     credentials: 'Sifa',
   },
   errors: {

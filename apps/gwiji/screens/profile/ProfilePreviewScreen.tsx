@@ -8,16 +8,15 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { RowGroup } from '../../components/common/SurfaceCard';
-import { ThemedIcon } from '../../components/common/ThemedIcon';
 import { ThemedText } from '../../components/common/ThemedText';
 import { TintedBanner } from '../../components/common/TintedBanner';
 import { TintedPill } from '../../components/common/TintedPill';
 import { BackBar } from '../../components/common/TitleBar';
 import { UserAvatar } from '../../components/common/UserAvatar';
 import { ExpertName } from '../../components/profile/ExpertName';
+import { PublicOffers } from '../../components/profile/PublicOffers';
 import { useExpert } from '../../hooks/app/useSession';
 import { useCredentials } from '../../hooks/profile/useExpertData';
-import { useRateSummaries } from '../../hooks/profile/useRateSummaries';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** The expert's own profile with the fields that students see. */
@@ -25,7 +24,6 @@ export function ProfilePreviewScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const expert = useExpert();
   const credentials = useCredentials();
-  const rateSummaries = useRateSummaries();
   const isPublic = expert.status === 'verified';
 
   return (
@@ -63,18 +61,7 @@ export function ProfilePreviewScreen({ navigation }: ScreenProps<'Profile'>) {
             {expert.bio}
           </ThemedText>
         </View>
-        <SectionHeading title={t('profile.preview.rates')} />
-        <RowGroup>
-          {rateSummaries.map(({ icon, title, value }) => (
-            <ListRow
-              key={icon}
-              title={title}
-              titleVariant="body"
-              leading={<ThemedIcon name={icon} />}
-              trailing={<ThemedText variant="detailStrong">{value}</ThemedText>}
-            />
-          ))}
-        </RowGroup>
+        <PublicOffers />
         <SectionHeading title={t('profile.preview.credentials')} />
         {credentials.items ? (
           <RowGroup>
