@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { runAction } from '../../dev/simulator/client';
 import { launchAsExpert } from './support/device';
 import {
@@ -9,6 +10,7 @@ import {
   pressTab,
   sendReply,
 } from './support/interactions';
+import { launchInThread } from './support/threads';
 
 async function launchIntoSetting(rowTitle) {
   const launch = await launchAsExpert();
@@ -18,6 +20,63 @@ async function launchIntoSetting(rowTitle) {
 }
 
 const getPublicProfile = (expertId) => runAction('getPublicProfile', { expertId });
+
+describe('partner ID', () => {
+  async function launchWithPartnerId(partnerId) {
+    const { expertId } = await launchIntoSetting('Partner ID');
+    await enterText('Your partner ID', partnerId);
+    await pressButton('Link ID');
+    await screen.findByText('Linked');
+    await waitFor(() => expect(screen.queryByText('Link ID')).toBeNull());
+    return async () => (await runAction('getDocument', { path: `experts/${expertId}` })).partnerId;
+  }
+
+  it('is stored as entered', async () => {
+    const getStoredPartnerId = await launchWithPartnerId('udsm/Staff 0042 ');
+
+    expect(await getStoredPartnerId()).toBe('udsm/Staff 0042');
+  });
+
+  it('is removed by Unlink', async () => {
+    const getStoredPartnerId = await launchWithPartnerId('P-1');
+
+    await pressButton('Partner ID');
+    await pressButton('Unlink ID');
+
+    expect(await screen.findByText('Not linked')).toBeVisible();
+    expect(await getStoredPartnerId()).toBeNull();
+  });
+});
+
+describe('media storage', () => {
+  it('deletes the downloaded files', async () => {
+    const { device, threadId } = await launchInThread();
+    const { blobsByPath } = device.services.fileTransfer;
+    await runAction('sendStudentMedia', { threadId, type: 'photo' });
+    await waitFor(() => expect(blobsByPath.size).toBeGreaterThan(0));
+    await pressButton('Back');
+
+    await pressTab('Settings');
+    await pressButton('Media storage');
+    await pressButton(/^Clear \d+ KB$/);
+
+    expect(await screen.findByText('0 KB')).toBeVisible();
+    expect(blobsByPath.size).toBe(0);
+  });
+});
+
+describe('legal documents', () => {
+  it.each([
+    ['Terms of service', 'https://gwiji.example/terms'],
+    ['Privacy policy', 'https://gwiji.example/privacy'],
+  ])('%s opens its configured URL', async (rowTitle, expectedUrl) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+    await launchIntoSetting(rowTitle);
+
+    expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+  });
+});
 
 describe('rates', () => {
   it('acceptance 8: a minimum call of 3 minutes shows an error and blocks saving', async () => {

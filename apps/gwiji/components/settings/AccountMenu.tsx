@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DeleteAccountRow } from '../accounts/DeleteAccountRow';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconAction } from '../common/IconAction';
 import { LanguageRow } from './LanguageRow';
@@ -26,6 +27,7 @@ export function AccountMenu() {
             <LanguageRow />
             <ThemeRow />
             <SignOutRow />
+            <DeleteAccountRow onNavigate={() => setIsOpen(false)} />
           </View>
         </BottomSheet>
       )}

@@ -2,7 +2,7 @@ import { reportContentSchema, type ReportContent } from '@gwiji/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import type { ReportTarget } from '../../lib/accounts/reportTarget';
 import { callFunction } from '../../lib/api/callables';
 import { playHapticFeedback } from '../../lib/haptics';
@@ -27,7 +27,7 @@ export function useReportForm({ student: { studentId }, ...source }: ReportTarge
 
   return {
     form,
-    hasDetails: Boolean(form.formState.dirtyFields.details),
+    hasDetails: useWatch({ control: form.control, name: 'details' }) !== '',
     isSent,
     sending,
     sendReport: form.handleSubmit((content) => sending.runAction(content)),

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  sections: { rates: 'Rates and hours', app: 'App', account: 'Account' },
+  sections: { rates: 'Rates and hours', app: 'App', about: 'Help and legal', account: 'Account' },
   pause: 'Pause new bookings',
   pauseDetail: 'Work you already have continues',
   ratesTitle: 'Your rates',
@@ -8,6 +8,16 @@ export const settings = {
   language: 'Language',
   theme: 'Theme',
   themes: { dark: 'Dark', light: 'Light' },
+  storage: {
+    title: 'Media storage',
+    body: 'Photos, clips, voice notes and files are kept on this phone. If you clear them, they download again when you open them. Unsent messages are safe.',
+    empty: 'No media is stored on this phone.',
+    clear: 'Clear',
+    clearSize: 'Clear {{size}}',
+  },
+  terms: 'Terms of service',
+  privacy: 'Privacy policy',
+  version: 'Version',
   accountMenu: 'Help and account',
   support: {
     title: 'Contact support',

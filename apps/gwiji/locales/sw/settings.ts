@@ -2,7 +2,7 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   title: 'Mipangilio',
-  sections: { rates: 'Bei na muda', app: 'Programu', account: 'Akaunti' },
+  sections: { rates: 'Bei na muda', app: 'Programu', about: 'Msaada na sheria', account: 'Akaunti' },
   pause: 'Sitisha maombi mapya',
   pauseDetail: 'Kazi ulizonazo zinaendelea',
   ratesTitle: 'Bei zako',
@@ -10,6 +10,16 @@ export const settings: typeof english = {
   language: 'Lugha',
   theme: 'Mandhari',
   themes: { dark: 'Giza', light: 'Mwanga' },
+  storage: {
+    title: 'Hifadhi ya faili',
+    body: 'Picha, video, ujumbe wa sauti na faili huhifadhiwa kwenye simu hii. Ukivifuta, vitapakuliwa tena ukivifungua. Ujumbe ambao haujatumwa uko salama.',
+    empty: 'Hakuna faili zilizohifadhiwa kwenye simu hii.',
+    clear: 'Futa',
+    clearSize: 'Futa {{size}}',
+  },
+  terms: 'Masharti ya huduma',
+  privacy: 'Sera ya faragha',
+  version: 'Toleo',
   accountMenu: 'Msaada na akaunti',
   support: {
     title: 'Wasiliana na msaada',
