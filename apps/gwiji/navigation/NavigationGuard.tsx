@@ -1,6 +1,7 @@
 import { ExpertContext, SessionContext, useStartedSession } from '../hooks/app/useSession';
 import { useUserId } from '../hooks/app/useUserId';
 import { useExpertDocument } from '../hooks/profile/useExpertData';
+import { AccountDeletedScreen } from '../screens/accounts/AccountDeletedScreen';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -24,7 +25,7 @@ function ExpertGate() {
   if (!expert) {
     return (
       <ThemedNavigationContainer>
-        <AccountLoadingScreen loadState={loadState} />
+        {expert === null ? <AccountDeletedScreen /> : <AccountLoadingScreen loadState={loadState} />}
       </ThemedNavigationContainer>
     );
   }
