@@ -12,6 +12,7 @@ import { AttachmentFiles } from './media/attachments';
 import { createDownloadUrlLoader } from './media/downloadUrls';
 import { MAX_MEDIA_CACHE_BYTES, MediaCache } from './media/mediaCache';
 import { VoicePlayer } from './media/voicePlayer';
+import { VoiceRecorder } from './media/voiceRecorder';
 import { uploadEntryMedia } from './outbox/entryUploads';
 import { Outbox } from './outbox/outbox';
 import type { Runtime } from './runtime';
@@ -25,6 +26,7 @@ export class Session {
   readonly attachmentFiles: AttachmentFiles;
   readonly mediaCache: MediaCache;
   readonly outbox: Outbox;
+  readonly voiceRecorder: VoiceRecorder;
   readonly voicePlayer = new VoicePlayer();
   private readonly tables: JsonTable[] = [];
 
@@ -40,6 +42,7 @@ export class Session {
     this.queryCache = new QueryCache(this.openTable('cached_queries'));
     this.drafts = this.openTable('drafts');
     this.chatDrafts = new ChatDrafts(this.openTable('chat_drafts'));
+    this.voiceRecorder = new VoiceRecorder(fileTransfer);
     this.attachmentFiles = new AttachmentFiles(fileTransfer, `document/attachments/${expertId}`);
     this.mediaCache = new MediaCache({
       fileTransfer,

@@ -1,4 +1,4 @@
-import { createQuote, type ChatPath } from '@gwiji/domain';
+import { createMessagePreview, createQuote, type ChatPath } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { BottomSheet, type SheetProps } from '../common/BottomSheet';
 import { ListRow } from '../common/ListRow';
 import { ThemedIcon, type IconName } from '../common/ThemedIcon';
 import { Touchable } from '../common/Touchable';
+import { PreviewLine } from './MessagePreviewText';
 
 export interface MessageAction {
   icon: IconName;
@@ -60,6 +61,7 @@ export function MessageActionSheet({
 
   return (
     <BottomSheet title={t('chat.actions.title')} onDismiss={onDismiss}>
+      <PreviewLine preview={createMessagePreview({ ...row.content, id: row.id, senderId })} />
       <View>
         {[...actions, ...extraActions].map(({ icon, label, isDestructive, onPress }) => {
           const color = isDestructive ? 'danger' : undefined;

@@ -1,16 +1,9 @@
 import { MAX_VOICE_SECONDS, SECOND_MS, type ChatPath } from '@gwiji/domain';
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useAudioRecorder } from 'expo-audio';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { attachMedia } from '../../lib/chat/draftActions';
-import { assertFreeSpace } from '../../lib/media/diskSpace';
-import {
-  convertToWaveformDigit,
-  startRecorder,
-  stopRecorder,
-  VOICE_RECORDING_OPTIONS,
-} from '../../lib/media/voiceRecording';
-import { useServices } from '../app/useRuntime';
+import { convertToWaveformDigit, VOICE_RECORDING_OPTIONS } from '../../lib/media/voiceRecording';
 import { useSession } from '../app/useSession';
 import { useIsAppActive } from '../common/useIsAppActive';
 
@@ -22,39 +15,42 @@ export interface Recording {
   digits: number[];
 }
 
+/** Supplies the session's VoiceRecorder with a native recorder while the caller is mounted. */
+export function useNativeRecorder(): void {
+  const { voiceRecorder } = useSession();
+  const nativeRecorder = useAudioRecorder(VOICE_RECORDING_OPTIONS);
+  useEffect(() => voiceRecorder.setNativeRecorder(nativeRecorder), [voiceRecorder, nativeRecorder]);
+}
+
 /**
  * Records a voice note into the draft of `chatPath`. At the limit, and when the chat leaves the screen,
  * the recording is finished through `runOperation` and kept.
  */
 export function useVoiceRecorder(
   chatPath: ChatPath,
-  runOperation: (operation: () => Promise<void>) => Promise<unknown>,
+  runOperation: (operation: () => Promise<void>) => unknown,
 ) {
   const session = useSession();
-  const { fileTransfer } = useServices();
-  const navigation = useNavigation();
+  const { voiceRecorder, voicePlayer } = session;
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const recorder = useAudioRecorder(VOICE_RECORDING_OPTIONS);
+  const isMountedRef = useRef(false);
   const [recording, setRecording] = useState<Recording | null>(null);
   const isRecording = recording !== null;
   const mustFinish =
     isRecording && (recording.durationSec >= MAX_VOICE_SECONDS || !isFocused || !isAppActive);
 
   async function startRecording(): Promise<void> {
-    await assertFreeSpace(fileTransfer);
-    session.voicePlayer.stopPlayback();
-    await startRecorder(recorder);
-    setRecording({ durationSec: 0, digits: [] });
+    voicePlayer.stopPlayback();
+    await voiceRecorder.startRecording();
+    // The chat may have closed while the recorder was starting.
+    if (isMountedRef.current) setRecording({ durationSec: 0, digits: [] });
+    else await finishRecording();
   }
 
   async function finishRecording(): Promise<void> {
     try {
-      await attachMedia(
-        session,
-        chatPath,
-        await stopRecorder(recorder, fileTransfer, recording?.digits ?? []),
-      );
+      await attachMedia(session, chatPath, await voiceRecorder.stopRecording(recording?.digits ?? []));
     } finally {
       setRecording(null);
     }
@@ -63,26 +59,28 @@ export function useVoiceRecorder(
   useEffect(() => {
     if (!isRecording) return;
     const timer = setInterval(() => {
-      const status = recorder.getStatus();
+      const status = voiceRecorder.getStatus();
       if (!status.isRecording) return;
+      const durationSec = status.durationMillis / SECOND_MS;
       const digit = convertToWaveformDigit(status.metering);
-      setRecording(
-        (current) =>
-          current && { durationSec: status.durationMillis / SECOND_MS, digits: [...current.digits, digit] },
-      );
+      setRecording((current) => current && { durationSec, digits: [...current.digits, digit] });
     }, METER_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isRecording, recorder]);
+  }, [isRecording, voiceRecorder]);
 
-  const keepRecording = useEffectEvent(() => runOperation(finishRecording));
+  const keepRecording = useEffectEvent(() => {
+    if (isRecording) runOperation(finishRecording);
+  });
   useEffect(() => {
-    if (mustFinish) void keepRecording();
+    if (mustFinish) keepRecording();
   }, [mustFinish]);
-
-  usePreventRemove(
-    isRecording,
-    ({ data }) => void runOperation(finishRecording).then(() => navigation.dispatch(data.action)),
-  );
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      keepRecording();
+    };
+  }, []);
 
   return { recording, startRecording, finishRecording };
 }

@@ -80,6 +80,22 @@ describe('LiveList', () => {
     expect(storage.saveItems).toHaveBeenLastCalledWith(createItems('ab'));
   });
 
+  it('stores a prepended item before the stored copy', async () => {
+    const { list, storage } = await openList('bc');
+
+    await list.prependItems(createItems('a'));
+
+    expect(storage.saveItems).toHaveBeenLastCalledWith(createItems('abc'));
+  });
+
+  it('drops stored items that may be separated from a prepended page by a gap', async () => {
+    const { list, storage } = await openList('xyz');
+
+    await list.prependItems(createItems('ab'));
+
+    expect(storage.saveItems).toHaveBeenLastCalledWith(createItems('ab'));
+  });
+
   it('ends a page at the item after which the next page starts', async () => {
     const { list, listeners, emitPage } = await openList(null);
     emitPage(0, 'ab');

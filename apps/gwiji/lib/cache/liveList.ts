@@ -84,7 +84,9 @@ export class LiveList<T extends Identified> {
   /** Stores `items`, which are on the server but came from no listener, at the start of the list. */
   async prependItems(items: T[]): Promise<void> {
     await this.getKnownItems();
-    this.setKnownItems(removeDuplicates([...items, ...(this.knownItems ?? [])]));
+    // A full page may be separated from the known items by a gap.
+    const continuation = items.length < this.source.pageSize ? (this.knownItems ?? []) : [];
+    this.setKnownItems(removeDuplicates([...items, ...continuation]));
     this.publishState();
   }
 

@@ -1,15 +1,6 @@
-import { DomainError, MAX_VOICE_SECONDS, SECOND_MS, WAVEFORM_BAR_COUNT } from '@gwiji/domain';
-import {
-  AudioQuality,
-  IOSOutputFormat,
-  setAudioModeAsync,
-  type AudioRecorder,
-  type RecordingOptions,
-} from 'expo-audio';
-import type { FileTransfer } from '../../services/fileTransfer';
-import type { PickedMedia } from './attachments';
+import { WAVEFORM_BAR_COUNT } from '@gwiji/domain';
+import { AudioQuality, IOSOutputFormat, setAudioModeAsync, type RecordingOptions } from 'expo-audio';
 
-const MIN_DURATION_MS = 700;
 const SILENCE_DECIBELS = -50;
 export const MAX_WAVEFORM_DIGIT = 9;
 
@@ -51,39 +42,4 @@ export function setVoiceAudioMode(mode: 'recording' | 'playback'): Promise<void>
     playsInSilentMode: true,
     interruptionMode: 'doNotMix',
   });
-}
-
-export async function startRecorder(recorder: AudioRecorder): Promise<void> {
-  try {
-    await setVoiceAudioMode('recording');
-    // With options, iOS also starts a new file instead of reusing the last one.
-    await recorder.prepareToRecordAsync(VOICE_RECORDING_OPTIONS);
-    recorder.record();
-  } catch (error) {
-    // Android refuses to prepare a recorder again before it has been stopped.
-    await Promise.allSettled([recorder.stop(), setVoiceAudioMode('playback')]);
-    throw new DomainError('recordingFailed', `Starting the recorder failed: ${error}`);
-  }
-}
-
-/** Stops `recorder` and returns the voice note. `digits` are the levels that were sampled while it ran. */
-export async function stopRecorder(
-  recorder: AudioRecorder,
-  fileTransfer: FileTransfer,
-  digits: number[],
-): Promise<PickedMedia> {
-  const { durationMillis } = recorder.getStatus();
-  await recorder.stop().finally(() => setVoiceAudioMode('playback'));
-
-  const { uri } = recorder;
-  if (!uri || durationMillis < MIN_DURATION_MS || (await fileTransfer.getSizeBytes(uri)) === 0) {
-    throw new DomainError('recordingEmpty', `Recording of ${durationMillis} ms at ${uri} has no content.`);
-  }
-  return {
-    type: 'voice',
-    uri,
-    contentType: 'audio/mp4',
-    durationSec: Math.min(MAX_VOICE_SECONDS, Math.round(durationMillis / SECOND_MS)),
-    waveform: buildWaveform(digits),
-  };
 }

@@ -22,19 +22,21 @@ export function ClipContent(props: BubbleContentProps) {
 
   return (
     <>
-      <MediaControl
-        media={media}
-        openLabel={t('chat.transfer.open.clip')}
-        onOpen={(uri) => navigation.navigate('MediaViewer', { type: 'clip', uri, caption: body })}
-        onLongPress={props.onLongPress}
-        style={[bubbleStyles.tile, styles.tile]}
-      >
-        <MediaBadge media={media} readyIcon="play" size={MIN_TOUCH_SIZE} />
+      <View>
+        <MediaControl
+          media={media}
+          openLabel={t('chat.transfer.open.clip')}
+          onOpen={(uri) => navigation.navigate('MediaViewer', { type: 'clip', uri, caption: body })}
+          onLongPress={props.onLongPress}
+          style={[bubbleStyles.tile, styles.tile]}
+        >
+          <MediaBadge media={media} readyIcon="play" size={MIN_TOUCH_SIZE} />
+        </MediaControl>
         <View style={styles.duration}>
           <ThemedIcon name="video" size={15} color="textPrimary" />
           <ThemedText variant="captionStrong">{formatMediaDuration(durationSec)}</ThemedText>
         </View>
-      </MediaControl>
+      </View>
       <MediaFooter {...props} detail={sizeLabel} error={media.downloadError} />
     </>
   );
@@ -45,7 +47,8 @@ const useStyles = createThemedStyles((colors) => ({
   duration: {
     position: 'absolute',
     left: 8,
-    bottom: 8,
+    bottom: 11,
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

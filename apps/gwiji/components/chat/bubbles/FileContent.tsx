@@ -8,6 +8,8 @@ import { MediaBadge } from './MediaBadge';
 import { MediaControl, useSizeLabel } from './MediaControl';
 import { MediaFooter } from './MediaFooter';
 
+const BADGE_SIZE = 40;
+
 export function FileContent(props: BubbleContentProps) {
   const { t } = useTranslation();
   const { fileName = '', contentType = '' } = props.row.content;
@@ -18,19 +20,7 @@ export function FileContent(props: BubbleContentProps) {
 
   return (
     <>
-      <MediaControl
-        media={media}
-        openLabel={t('chat.transfer.open.file')}
-        accessibilityHint={fileName}
-        onOpen={opening.runAction}
-        onLongPress={props.onLongPress}
-        style={styles.row}
-      >
-        <MediaBadge
-          media={media}
-          readyIcon={extension === 'PDF' ? 'file-pdf-box' : 'file-document'}
-          size={40}
-        />
+      <View>
         <View style={styles.text}>
           <ThemedText variant="bodyStrong" numberOfLines={2}>
             {fileName}
@@ -39,13 +29,27 @@ export function FileContent(props: BubbleContentProps) {
             {extension ? `${extension} · ${sizeLabel}` : sizeLabel}
           </ThemedText>
         </View>
-      </MediaControl>
+        <MediaControl
+          media={media}
+          openLabel={t('chat.transfer.open.file')}
+          accessibilityHint={fileName}
+          onOpen={opening.runAction}
+          onLongPress={props.onLongPress}
+          style={[StyleSheet.absoluteFill, styles.control]}
+        >
+          <MediaBadge
+            media={media}
+            readyIcon={extension === 'PDF' ? 'file-pdf-box' : 'file-document'}
+            size={BADGE_SIZE}
+          />
+        </MediaControl>
+      </View>
       <MediaFooter {...props} error={media.downloadError ?? opening.error} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 8, paddingVertical: 4 },
-  text: { flex: 1 },
+  text: { paddingLeft: BADGE_SIZE + 18, paddingRight: 8, paddingVertical: 5 },
+  control: { justifyContent: 'center', paddingLeft: 8 },
 });

@@ -39,9 +39,9 @@ export function AttachSheet({ options, isPickerDenied, onSelect, onDismiss }: At
           return (
             <Touchable key={option} onPress={() => onSelect(option)} style={styles.option}>
               {isDenied ? (
-                <IconCircle icon="lock-outline" color="textSecondary" size={36} />
+                <IconCircle icon="lock-outline" color="textSecondary" />
               ) : (
-                <IconCircle {...OPTION_ICONS[option]} size={36} />
+                <IconCircle {...OPTION_ICONS[option]} />
               )}
               <ThemedText
                 variant="detailStrong"
@@ -63,11 +63,9 @@ const useStyles = createThemedStyles((colors) => ({
   option: {
     flexBasis: '45%',
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingLeft: 10,
-    paddingRight: 2,
+    gap: 6,
+    paddingHorizontal: 8,
     paddingVertical: 12,
     borderRadius: RADIUS.card,
     borderWidth: 1,

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
-import { FONT_FAMILIES } from '../../../constants/theme';
+import { FONT_FAMILIES, GUTTER } from '../../../constants/theme';
 import type { ComposerState } from '../../../hooks/chat/useComposer';
 import { createThemedStyles, useColors } from '../../../hooks/common/useTheme';
 import { IconAction } from '../../common/IconAction';
@@ -31,8 +31,8 @@ export function TextBar({ composer, placeholder, onOpenSheet }: TextBarProps) {
   return (
     <ComposerBar alignItems="flex-end">
       <IconAction icon="plus" label={t('chat.composer.attach')} onPress={() => onOpenSheet('attach')} />
-      <View style={styles.field}>
-        {/* This hidden copy sets the height, which so also follows text that a draft or a saved reply inserts. */}
+      <View style={[styles.field, text !== '' && styles.wideField]}>
+        {/* This hidden copy sizes the field to its text, whether typed, restored or inserted. */}
         <Text
           aria-hidden
           numberOfLines={5}
@@ -53,17 +53,20 @@ export function TextBar({ composer, placeholder, onOpenSheet }: TextBarProps) {
           style={[StyleSheet.absoluteFill, styles.text, styles.input]}
         />
       </View>
-      <IconAction
-        icon={composer.isPickerDenied('cameraPhoto') ? 'camera-off-outline' : 'camera-outline'}
-        label={t('chat.composer.openCamera')}
-        onPress={() => composer.pickMedia('cameraPhoto')}
-      />
+      {text === '' && (
+        <IconAction
+          icon={composer.isPickerDenied('cameraPhoto') ? 'camera-off-outline' : 'camera-outline'}
+          label={t('chat.composer.openCamera')}
+          onPress={() => composer.pickMedia('cameraPhoto')}
+        />
+      )}
     </ComposerBar>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   field: { flex: 1 },
+  wideField: { marginRight: GUTTER },
   text: {
     paddingHorizontal: 0,
     paddingTop: 13,

@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+import { runAction } from '../../dev/simulator/client';
+import { openApp } from './support/appPage';
+import { sendDraft } from './support/chatSteps';
+
+/** Each request of a Firestore stream carries the id of its WebChannel session. */
+const getSessionId = (url) => new URL(url).searchParams.get('SID');
+
+it('sends a reply after the streams died while the device stayed online', async () => {
+  const { contact, expertId } = await runAction('createExpert', {});
+  const { threadId } = await runAction('askQuestion', { expertId, body: 'What is a p-value?' });
+  const app = await openApp();
+  const sessionIds = new Set();
+  app.page.on('request', (request) => sessionIds.add(getSessionId(request.url())));
+  await app.signIn(contact);
+  await app.pressButton('Neema Kimaro');
+  await app.enterText('Reply', 'First');
+  await sendDraft(app);
+  await app.waitForText('In progress');
+  const deadSessionIds = [...sessionIds].filter(Boolean);
+  // A route handler that never continues leaves each request unanswered.
+  await app.page.route(
+    (url) => deadSessionIds.includes(getSessionId(url)),
+    () => {},
+  );
+
+  await app.enterText('Reply', 'Second');
+  await sendDraft(app);
+  await app.page.getByRole('img', { name: 'Sent', exact: true }).nth(1).waitFor();
+
+  const messages = await runAction('listThreadMessages', { threadId });
+  expect(messages.map(({ body }) => body)).toEqual(['What is a p-value?', 'First', 'Second']);
+});
