@@ -8,6 +8,7 @@ import {
   type GetDownloadUrlsRequest,
   type Role,
 } from '@gwiji/domain';
+import { isObjectReported } from '../accounts/abuseReports';
 import type { ServerServices } from '../services/serverServices';
 import { getMediaAccess } from './mediaAccess';
 
@@ -39,7 +40,9 @@ export async function getDownloadUrls(
     objectPaths.map(async (objectPath) => {
       const directory = getMediaDirectory(objectPath);
       const access = await getMediaAccess(firestore, { id: callerId, role }, directory, clock.getNow());
-      return access === 'none' ? null : mediaStore.createDownloadUrl(objectPath);
+      const isReadable =
+        access !== 'none' || (role === 'reviewer' && (await isObjectReported(firestore, objectPath)));
+      return isReadable ? mediaStore.createDownloadUrl(objectPath) : null;
     }),
   );
   return { urls };

@@ -1,9 +1,9 @@
 import { getThreadPath, type Thread } from '@gwiji/domain';
-import { useState, type PropsWithChildren } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GAP } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/common/useTheme';
+import { StudentMenu } from '../accounts/StudentMenu';
 import { TypingLabel } from '../chat/TypingLabel';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { ThemedText } from '../common/ThemedText';
@@ -12,14 +12,13 @@ import { UserAvatar } from '../common/UserAvatar';
 import { CloseThreadSheet } from './CloseThreadSheet';
 import { DeclineSheet } from './DeclineSheet';
 
-/** `children` is an icon action at the end of the bar. */
-export function ThreadHeader({ thread, children }: PropsWithChildren<{ thread: Thread }>) {
+export function ThreadHeader({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [openSheet, setOpenSheet] = useState<'decline' | 'close' | null>(null);
 
   return (
-    <View style={[styles.header, !children && styles.paddedHeader]}>
+    <View style={styles.header}>
       <BackBar>
         <UserAvatar name={thread.studentName} photoUrl={thread.studentPhotoUrl} size={38} />
         <View style={styles.text}>
@@ -34,7 +33,7 @@ export function ThreadHeader({ thread, children }: PropsWithChildren<{ thread: T
         {thread.state === 'active' && (
           <ChoiceChip icon="check" label={t('threads.close.action')} onPress={() => setOpenSheet('close')} />
         )}
-        {children}
+        <StudentMenu student={thread} source="threads" sourceId={thread.id} />
       </BackBar>
       {openSheet === 'decline' && <DeclineSheet thread={thread} onDismiss={() => setOpenSheet(null)} />}
       {openSheet === 'close' && <CloseThreadSheet thread={thread} onDismiss={() => setOpenSheet(null)} />}
@@ -44,6 +43,5 @@ export function ThreadHeader({ thread, children }: PropsWithChildren<{ thread: T
 
 const useStyles = createThemedStyles((colors) => ({
   header: { borderBottomWidth: 1, borderColor: colors.outline },
-  paddedHeader: { paddingRight: GAP },
   text: { flex: 1, marginHorizontal: 10 },
 }));

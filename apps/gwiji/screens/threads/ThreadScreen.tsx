@@ -7,12 +7,14 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { FinishedThreadNotice } from '../../components/threads/FinishedThreadNotice';
 import { PaymentBanner } from '../../components/threads/PaymentBanner';
 import { ThreadHeader } from '../../components/threads/ThreadHeader';
+import { useMessageReportActions } from '../../hooks/accounts/useMessageReportActions';
 import { useThread } from '../../hooks/threads/useThread';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const { t } = useTranslation();
   const { document: thread, ...loadState } = useThread(route.params.threadId);
+  const getReportActions = useMessageReportActions('threads', route.params.threadId, thread?.studentName);
   if (!thread) return <PendingScreen loadState={loadState} />;
 
   const chatPath = getThreadPath(thread.id);
@@ -24,6 +26,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
         chatPath={chatPath}
         counterpartName={thread.studentName}
         isReadOnly={isThreadFinished(thread)}
+        getExtraActions={getReportActions}
         footer={
           isThreadFinished(thread) ? (
             <FinishedThreadNotice thread={thread} />
