@@ -56,8 +56,8 @@ export function useMediaPicker(chatPath: ChatPath, { ensurePermission, isDenied 
       const media = await launchPicker();
       if (media) await attachMedia(session, chatPath, media);
     } finally {
+      await session.drafts.deleteValue(PICKER_ORIGIN_KEY).catch(logFailure('Deleting the picker origin'));
       setIsPicking(false);
-      await session.drafts.deleteValue(PICKER_ORIGIN_KEY);
     }
   }
 
