@@ -97,7 +97,7 @@ describe('renamePayoutMethod', () => {
     const request = { payoutMethodId: await saveAccount(), label: 'Work' };
 
     await expect(renamePayoutMethod(services, 'other', request)).rejects.toMatchObject({
-      errorCode: 'payoutMethodNotFound',
+      errorCode: 'forbidden',
     });
   });
 });
@@ -109,9 +109,11 @@ describe('deletePayoutMethod', () => {
     expect([await listMethods(), await listDocuments(services, 'payoutTokens')]).toEqual([[], []]);
   });
 
-  it("leaves another expert's method", async () => {
-    await deletePayoutMethod(services, 'other', { payoutMethodId: await saveAccount() });
+  it("refuses another expert's method", async () => {
+    const request = { payoutMethodId: await saveAccount() };
 
-    expect(await listMethods()).toHaveLength(1);
+    await expect(deletePayoutMethod(services, 'other', request)).rejects.toMatchObject({
+      errorCode: 'forbidden',
+    });
   });
 });

@@ -115,6 +115,12 @@ describe('a refused withdrawal', () => {
   it("cannot use another expert's payout method", async () => {
     payoutMethodId = await createPayoutMethod(services, await createVerifiedExpert(services));
 
+    await expect(withdrawAmount(5_000)).rejects.toMatchObject({ errorCode: 'forbidden' });
+  });
+
+  it('cannot use a deleted payout method', async () => {
+    await deletePayoutMethod(services, expertId, { payoutMethodId });
+
     await expect(withdrawAmount(5_000)).rejects.toMatchObject({ errorCode: 'payoutMethodNotFound' });
   });
 
