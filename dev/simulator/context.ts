@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { ServerServices } from '../../functions/src/services/serverServices';
 import { FakePaymentsGateway } from '../../test/fakes/paymentsGateway';
 import { createDevServices } from '../functions/devServices';
+import { PushEventQueue } from '../pushEvents';
 import type { SentMessage } from './routes/sentMessages';
 import { signInClient, type SimulatedClient } from './simulatedClient';
 
@@ -11,6 +12,7 @@ export interface SimulatorContext {
   services: ServerServices;
   gateway: FakePaymentsGateway;
   sentMessages: SentMessage[];
+  pushEvents: PushEventQueue;
   /** Held by each deadline run, and by a seed while its backdated records would otherwise expire. */
   deadlineMutex: Mutex;
   /** Returns a signed-in client, to which the security rules and role checks apply. */
@@ -25,6 +27,7 @@ export function createSimulatorContext(): SimulatorContext {
     services,
     gateway: new FakePaymentsGateway(),
     sentMessages: [],
+    pushEvents: new PushEventQueue(),
     deadlineMutex: new Mutex(),
     getClient(uid, role) {
       const client = clients.get(uid) ?? services.auth.createCustomToken(uid, { role }).then(signInClient);

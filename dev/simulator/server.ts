@@ -7,6 +7,7 @@ import type { SimulatorContext } from './context';
 import { createControlRouter } from './routes/control';
 import { createMediaRouter } from './routes/media';
 import { createPaymentRouter } from './routes/payments';
+import { createPushRouter } from './routes/push';
 import { createSmsRouter, createSmtpServer } from './routes/sentMessages';
 
 const sendErrorResponse: ErrorRequestHandler = (error, _request, response, _next) => {
@@ -15,11 +16,12 @@ const sendErrorResponse: ErrorRequestHandler = (error, _request, response, _next
     .json({ message: error.message, errorCode: error.details?.errorCode ?? error.errorCode ?? error.code });
 };
 
-/** Serves the control page and plays the payment service, the SMS route, the SMTP server and the bucket. */
+/** Serves the control page and plays the payment service, the SMS and push routes, the SMTP server and the bucket. */
 export async function startSimulator(context: SimulatorContext, ports: Ports): Promise<void> {
   const httpServer = express()
     .use('/payments', createPaymentRouter(context.gateway))
     .use('/sms', createSmsRouter(context.sentMessages))
+    .use('/push', createPushRouter(context))
     .use('/media', createMediaRouter())
     .use('/control', createControlRouter(context))
     .use(express.static(join(import.meta.dirname, 'page')))

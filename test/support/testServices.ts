@@ -24,6 +24,7 @@ export function createTestServices() {
     paymentsGateway: new FakePaymentsGateway(),
     emailSender: new FakeSender(),
     smsSender: new FakeSender(),
+    pushSender: new FakeSender(),
     mediaStore: new FakeMediaStore(),
     getSetting: (name) => `test-${name}`,
     getFunctionOptions: () => ({}),

@@ -1,4 +1,4 @@
-import { contactInputSchema, decodeDocument, signInCodeInputSchema } from '@gwiji/domain';
+import { contactInputSchema, decodeDocument, parseSignInCode, signInCodeInputSchema } from '@gwiji/domain';
 import { z } from 'zod';
 import { getSignInCodeReference } from '../../../functions/src/auth/signInCodes';
 import { defineAction } from '../defineAction';
@@ -9,7 +9,10 @@ export const inspectionActions = {
   getSignInCode: defineAction({
     input: z.object({ contact: contactInputSchema }),
     async run({ sentMessages }, { contact }) {
-      return signInCodeInputSchema.parse(sentMessages.findLast(({ to }) => to === contact.address)?.text);
+      const message = sentMessages.findLast(
+        ({ to, text }) => to === contact.address && parseSignInCode(text).ok,
+      );
+      return signInCodeInputSchema.parse(message?.text);
     },
   }),
 

@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { createSignedJsonParser } from './signedJson';
 
-/** An SMS or e-mail that the functions sent. */
+/** An SMS, e-mail or push message that the functions sent. */
 export interface SentMessage {
   to: string;
   text: string;

@@ -1,6 +1,8 @@
 import * as logger from 'firebase-functions/logger';
+import { runDueErasures } from '../accounts/accountErasures';
 import { CALL_DEADLINE_TASKS } from '../calls/callDeadlines';
 import { GROUP_DEADLINE_TASKS } from '../groups/groupDeadlines';
+import { sendDueFallbacks } from '../notifications/sendDueFallbacks';
 import { retryDueTransfers } from '../payments/retryDueTransfers';
 import type { ServerServices } from '../services/serverServices';
 import { expireDueQuestions } from '../threads/expireDueQuestions';
@@ -10,6 +12,8 @@ const DEADLINE_TASKS = [
   ...CALL_DEADLINE_TASKS,
   ...GROUP_DEADLINE_TASKS,
   retryDueTransfers,
+  sendDueFallbacks,
+  runDueErasures,
 ];
 
 /** Handles every record whose deadline has passed. Overlapping runs are safe. */
