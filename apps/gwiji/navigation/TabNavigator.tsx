@@ -5,6 +5,7 @@ import { formatBadgeCount, type BadgeCount } from '../components/common/CountBad
 import { ThemedIcon, type IconName } from '../components/common/ThemedIcon';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../constants/theme';
 import { useColors } from '../hooks/common/useTheme';
+import { useGroupBadgeCount } from '../hooks/groups/useGroups';
 import { useInboxCounts } from '../hooks/inbox/useThreadLists';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
@@ -42,6 +43,7 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   const { waitingCount, hasMoreWaiting, unreadConversationCount } = useInboxCounts();
   const inboxBadge = { count: waitingCount + unreadConversationCount, isLowerBound: hasMoreWaiting };
+  const groupsBadge = { count: useGroupBadgeCount() };
 
   return (
     <Tab.Navigator
@@ -62,7 +64,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Groups"
         component={GroupsScreen}
-        options={createTabOptions(t('groups.title'), 'account-group-outline', 'account-group')}
+        options={createTabOptions(t('groups.title'), 'account-group-outline', 'account-group', groupsBadge)}
       />
       <Tab.Screen
         name="Earnings"

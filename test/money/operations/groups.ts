@@ -21,7 +21,20 @@ async function openGroup(model) {
   ).groupId;
 }
 
-export const setUp = openGroup;
+async function requestAtRandomPrice({ services, groupId, chooseInteger }, studentId) {
+  const expectedPriceTzs = chooseInteger(1_000, 20_000);
+  await services.firestore.doc(`groups/${groupId}`).update({ monthlyPriceTzs: expectedPriceTzs });
+  await requestMembership(services, studentId, { requestId: randomUUID(), groupId, expectedPriceTzs });
+}
+
+/** The group starts with two members, so a short run also reaches renewals. */
+export async function setUp(model) {
+  await openGroup(model);
+  const { services, expertId, groupId } = model;
+  const studentIds = model.studentIds.slice(0, 2);
+  for (const studentId of studentIds) await requestAtRandomPrice(model, studentId);
+  await respondToMemberships(services, expertId, { groupId, studentIds, decision: 'accept' });
+}
 
 /** Defines an operation on a random membership that has `state`. */
 function defineMembershipOperation(weight, state, run) {
@@ -47,15 +60,7 @@ function defineAnswerOperation(weight, decision) {
 export const operations = {
   requestMembership: {
     weight: 7,
-    async run({ services, groupId, studentIds, chooseInteger, chooseItem }) {
-      const expectedPriceTzs = chooseInteger(1_000, 20_000);
-      await services.firestore.doc(`groups/${groupId}`).update({ monthlyPriceTzs: expectedPriceTzs });
-      await requestMembership(services, chooseItem(studentIds), {
-        requestId: randomUUID(),
-        groupId,
-        expectedPriceTzs,
-      });
-    },
+    run: (model) => requestAtRandomPrice(model, model.chooseItem(model.studentIds)),
   },
 
   acceptRequest: defineAnswerOperation(5, 'accept'),

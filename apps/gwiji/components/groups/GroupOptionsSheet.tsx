@@ -1,0 +1,59 @@
+import { formatTzs, type Group } from '@gwiji/domain';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useUpdateGroup } from '../../hooks/groups/useGroupActions';
+import { BottomSheet, type SheetProps } from '../common/BottomSheet';
+import { ErrorMessage } from '../common/ErrorMessage';
+import { MenuRow } from '../common/MenuRow';
+import { RowGroup } from '../common/SurfaceCard';
+import { SwitchRow } from '../common/SwitchRow';
+import { ThemedText } from '../common/ThemedText';
+import { ConnectionNotice } from './ConnectionNotice';
+
+const SETTINGS = ['isAnnouncementsOnly', 'isMuted'] as const;
+
+interface GroupOptionsSheetProps extends SheetProps {
+  group: Group;
+  onEdit(): void;
+  onArchive(): void;
+}
+
+export function GroupOptionsSheet({ group, onEdit, onArchive, onDismiss }: GroupOptionsSheetProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const updates = { isAnnouncementsOnly: useUpdateGroup(group.id), isMuted: useUpdateGroup(group.id) };
+
+  return (
+    <BottomSheet title={group.name} onDismiss={onDismiss}>
+      <ThemedText variant="detailStrong" color="accentText">
+        {t('groups.options.summary', { subject: group.subject, price: formatTzs(group.monthlyPriceTzs) })}
+      </ThemedText>
+      <ThemedText color="textSecondary" numberOfLines={4}>
+        {group.description}
+      </ThemedText>
+      <ConnectionNotice />
+      <RowGroup>
+        {SETTINGS.map((setting) => (
+          <SwitchRow
+            key={setting}
+            title={t(`groups.options.${setting}.title`)}
+            detail={updates[setting].isRunning ? t('common.saving') : t(`groups.options.${setting}.detail`)}
+            isOn={group[setting]}
+            isDisabled={!isOnline || updates[setting].isRunning}
+            onChange={(isOn) => updates[setting].runAction({ [setting]: isOn })}
+          />
+        ))}
+        {!group.isArchived && <MenuRow icon="pencil-outline" title={t('groups.edit')} onPress={onEdit} />}
+        {!group.isArchived && (
+          <MenuRow
+            icon="archive-outline"
+            color="danger"
+            title={t('groups.archive.action')}
+            onPress={onArchive}
+          />
+        )}
+      </RowGroup>
+      <ErrorMessage error={updates.isAnnouncementsOnly.error ?? updates.isMuted.error} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,6 @@
+import { GroupForm } from '../../components/groups/GroupForm';
+import { useCreationBlocker } from '../../hooks/groups/useGroupForm';
+
+export function NewGroupScreen() {
+  return <GroupForm group={null} blocker={useCreationBlocker()} />;
+}
