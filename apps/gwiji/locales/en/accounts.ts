@@ -42,16 +42,15 @@ export const accounts = {
   },
   blocked: {
     title: 'Blocked students',
-    body: 'These students cannot buy anything new from you.',
+    body: 'These students cannot buy anything new from you. Tap a name to unblock.',
     since: 'Blocked · {{day}}',
-    unblock: 'Unblock',
     emptyTitle: 'Nobody is blocked',
     emptyBody: 'You can block a student from a thread, a call summary or a member list.',
   },
   deletion: {
     title: 'Delete account',
     checklist: 'Finish these first',
-    blockedTitle: 'Not yet',
+    blockedTitle: 'You cannot delete it yet',
     blockedBody: 'Students have paid for work, or you have money here. Pause new bookings while you finish.',
     readyTitle: 'This cannot be undone',
     readyBody: 'To come back, you would start a new profile and be verified again.',

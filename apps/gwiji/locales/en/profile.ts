@@ -88,7 +88,7 @@ export const profile = {
   saveChanges: 'Save changes',
   discardEdits: 'Undo my changes',
   reverification: {
-    hint: 'Photo, bio, rates and hours save at once. Your name, fields and documents need a review.',
+    hint: 'Photo, bio, rates and hours need no review. Your name, fields and documents do.',
     required: 'You changed your name, fields or documents, so your profile needs a new review.',
     title: 'Start a new review?',
     body: 'Your badge and new bookings stop until we approve the changes. Your current work and your wallet stay open.',

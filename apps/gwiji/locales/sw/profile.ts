@@ -92,7 +92,7 @@ export const profile: typeof english = {
   saveChanges: 'Hifadhi mabadiliko',
   discardEdits: 'Tengua mabadiliko yangu',
   reverification: {
-    hint: 'Picha, maelezo, bei na muda huhifadhiwa papo hapo. Jina, fani na nyaraka huhitaji ukaguzi.',
+    hint: 'Picha, maelezo, bei na muda havikaguliwi upya. Jina, fani na nyaraka hukaguliwa.',
     required: 'Umebadilisha jina, fani au nyaraka zako, kwa hiyo wasifu wako unahitaji ukaguzi mpya.',
     title: 'Uanzishe ukaguzi mpya?',
     body: 'Beji yako na maombi mapya vitasimama hadi tuidhinishe mabadiliko. Kazi ulizonazo na pochi yako vitaendelea.',

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { BlockSheet } from '../../components/accounts/BlockSheet';
-import { ChoiceChip } from '../../components/common/ChoiceChip';
 import { ListRow } from '../../components/common/ListRow';
 import { getPagedListProps } from '../../components/common/pagedListProps';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { RowGroup } from '../../components/common/SurfaceCard';
+import { ThemedIcon } from '../../components/common/ThemedIcon';
 import { ThemedText } from '../../components/common/ThemedText';
 import { BackBar } from '../../components/common/TitleBar';
+import { Touchable } from '../../components/common/Touchable';
 import { UserAvatar } from '../../components/common/UserAvatar';
 import { useBlockedStudents } from '../../hooks/accounts/useBlocks';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
@@ -36,20 +37,19 @@ export function BlockedStudentsScreen() {
         }
         data={students.items}
         renderItem={({ item }) => (
-          <RowGroup>
-            <ListRow
-              title={item.studentName}
-              detail={t('accounts.blocked.since', { day: formatDay(item.createdAt) })}
-              leading={<UserAvatar name={item.studentName} photoUrl={null} />}
-              trailing={
-                <ChoiceChip
-                  label={t('accounts.blocked.unblock')}
-                  accessibilityLabel={`${t('accounts.blocked.unblock')} ${item.studentName}`}
-                  onPress={() => setSelectedStudent(item)}
-                />
-              }
-            />
-          </RowGroup>
+          <Touchable
+            accessibilityHint={t('accounts.unblock.action')}
+            onPress={() => setSelectedStudent(item)}
+          >
+            <RowGroup>
+              <ListRow
+                title={item.studentName}
+                detail={t('accounts.blocked.since', { day: formatDay(item.createdAt) })}
+                leading={<UserAvatar name={item.studentName} photoUrl={null} />}
+                trailing={<ThemedIcon name="chevron-right" size={20} />}
+              />
+            </RowGroup>
+          </Touchable>
         )}
       />
       {selectedStudent && (
