@@ -1,7 +1,6 @@
 import { formatInteger, formatTzs, MIN_WITHDRAWAL_TZS } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../constants/theme';
 import type { WithdrawalAmount } from '../../hooks/wallet/useWithdrawalAmount';
 import { getShortcutAmounts } from '../../lib/wallet/amountInput';
 import { ChoiceChip } from '../common/ChoiceChip';
@@ -59,6 +58,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 6,
-    marginHorizontal: -GAP,
+    marginHorizontal: -8,
   },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE } from '../../constants/theme';
+import { FONT_FAMILIES, GUTTER, MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useColors } from '../../hooks/common/useTheme';
 import { ThemedText } from '../common/ThemedText';
 
@@ -49,16 +49,16 @@ export function AmountInput({ text, onChangeText }: { text: string; onChangeText
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, marginRight: -GUTTER },
   currency: { paddingTop: 10 },
   inputBox: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
   text: { fontFamily: FONT_FAMILIES.heading, fontSize: 46 },
   longText: { fontSize: 30 },
-  sizingText: { lineHeight: 68, opacity: 0 },
-  // Wider than its box, so a new digit does not scroll the text before the box has grown.
+  // The padding fits one more digit, so typing does not scroll the text before the box has grown.
+  sizingText: { paddingRight: 32, lineHeight: 68, opacity: 0 },
   input: {
     position: 'absolute',
-    width: 320,
+    width: '100%',
     height: '100%',
     padding: 0,
     outlineWidth: 0,
