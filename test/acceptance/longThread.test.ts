@@ -2,27 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { FIREBASE_OPTIONS } from '../../dev/environment';
 import { runAction } from '../../dev/simulator/client';
+import { readPaths } from '../jest/countingFirestore';
 import { createDevice } from './support/device';
 import { openThread, pressTab } from './support/interactions';
 
-/** The path of each document that a listener has received from the server, once per listener. */
-const mockReadPaths = [];
-
-jest.mock('firebase/firestore', () => {
-  const firestore = jest.requireActual('firebase/firestore');
-  function onSnapshot(target, options, onNext, onError) {
-    const knownPaths = new Set();
-    function countReads(snapshot) {
-      const documents = snapshot.metadata.fromCache ? [] : (snapshot.docs ?? [snapshot]);
-      const newPaths = documents.map(({ ref }) => ref.path).filter((path) => !knownPaths.has(path));
-      for (const path of newPaths) knownPaths.add(path);
-      mockReadPaths.push(...newPaths);
-      onNext(snapshot);
-    }
-    return firestore.onSnapshot(target, options, countReads, onError);
-  }
-  return { ...firestore, onSnapshot };
-});
+jest.mock('firebase/firestore', () => jest.requireActual('../jest/countingFirestore').firestoreModule);
 
 describe('a thread of 10,000 messages', () => {
   let customToken;
@@ -36,7 +20,7 @@ describe('a thread of 10,000 messages', () => {
   });
 
   beforeEach(async () => {
-    mockReadPaths.length = 0;
+    readPaths.length = 0;
     await (await createDevice()).launchApp(customToken);
     await pressTab('Conversations');
     await openThread();
@@ -44,8 +28,8 @@ describe('a thread of 10,000 messages', () => {
   });
 
   it('opens with at most 60 reads since the launch', () => {
-    expect(mockReadPaths.filter((path) => path.includes('/messages/'))).toHaveLength(30);
-    expect(mockReadPaths.length).toBeLessThanOrEqual(60);
+    expect(readPaths.filter((path) => path.includes('/messages/'))).toHaveLength(30);
+    expect(readPaths.length).toBeLessThanOrEqual(60);
   });
 
   it('loads the next page at the end of the list', async () => {
