@@ -93,6 +93,15 @@ export const callActions = {
 
   ...callSkipActions,
 
+  /** Accepts the ring as the expert, outside the app. */
+  acceptCall: defineAction({
+    input: z.object({ expertId: z.string(), callId: z.string() }),
+    async run(context, { expertId, callId }) {
+      const expert = await context.getClient(expertId, 'expert');
+      return expert.callFunction('acceptCall', { callId });
+    },
+  }),
+
   seedCallHistory: defineAction({
     input: z.object({ expertId: z.string() }),
     run: (context, { expertId }) =>

@@ -1,4 +1,4 @@
-import { formatTzs, type Thread } from '@gwiji/domain';
+import { formatTzs, type Call, type Thread } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +11,16 @@ import { SurfaceCard } from '../common/SurfaceCard';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { UserAvatar } from '../common/UserAvatar';
+import { CallPill } from './CallPill';
 import { ThreadStatusPill } from './ThreadStatusPill';
 
-export const ThreadCard = memo(function ThreadCard({ thread }: { thread: Thread }) {
+/** `call` is the upcoming call that `thread` is the conversation of. */
+export const ThreadCard = memo(function ThreadCard({ thread, call }: { thread: Thread; call?: Call }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatListTime } = useDateFormatter();
   const { expertUnreadCount, refundReason } = thread;
+  const priceTzs = call?.grossTzs ?? thread.priceTzs;
 
   return (
     <Touchable onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
@@ -28,13 +31,13 @@ export const ThreadCard = memo(function ThreadCard({ thread }: { thread: Thread 
             <ThemedText variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {thread.studentName}
             </ThemedText>
-            {thread.kind === 'question' && (
+            {priceTzs > 0 && (
               <ThemedText
                 variant="amount"
                 color={refundReason ? 'textSecondary' : 'accentText'}
                 style={refundReason && styles.refundedAmount}
               >
-                {formatTzs(thread.priceTzs)}
+                {formatTzs(priceTzs)}
               </ThemedText>
             )}
           </View>
@@ -46,7 +49,7 @@ export const ThreadCard = memo(function ThreadCard({ thread }: { thread: Thread 
             />
           </View>
           <View style={styles.line}>
-            <ThreadStatusPill thread={thread} />
+            {thread.kind === 'question' ? <ThreadStatusPill thread={thread} /> : <CallPill call={call} />}
             <ThemedText variant="caption" color="textSecondary" style={styles.time}>
               {formatListTime(thread.lastMessageAt)}
             </ThemedText>

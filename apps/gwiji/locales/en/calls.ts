@@ -28,9 +28,9 @@ export const calls = {
     offline: 'You are offline. Connect to the internet to answer.',
   },
   live: {
-    timeLeft: 'Time left',
     leftOf: 'left of {{total}}',
     ownVideo: 'Your video',
+    returnToCall: 'Tap to return to the call',
     mute: 'Mute',
     unmute: 'Unmute',
     cameraOff: 'Turn camera off',
@@ -98,7 +98,9 @@ export const calls = {
   },
   lost: {
     title: 'Connection lost',
-    body: 'The call is over. You are paid up to the moment your connection dropped, and the summary will be in Earnings.',
+    refundedBody: 'The call could not start, so the student gets the payment back.',
+    billedBody:
+      'The call is over. You are paid up to the moment your connection dropped, and the summary will be in Earnings.',
   },
   summary: {
     title: 'Call summary',
@@ -113,11 +115,8 @@ export const calls = {
     minutesWithExtra: '{{booked}} + {{extra}} extra',
     studentPaid: 'Student paid',
     refund: 'Refund',
-    gross: 'Gross',
-    fee: 'Platform fee ({{rate}})',
-    net: 'Net',
   },
-  states: { scheduled: 'booked', ringing: 'ringing', live: 'in progress' },
+  states: { scheduled: 'booked', inProgress: 'in progress' },
   outcomes: {
     timeExpired: 'booked time ran out',
     endedByExpert: 'you ended the call',

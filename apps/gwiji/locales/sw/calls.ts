@@ -30,9 +30,9 @@ export const calls: typeof english = {
     offline: 'Huna mtandao. Unganisha mtandao ili kupokea.',
   },
   live: {
-    timeLeft: 'Muda uliobaki',
     leftOf: 'kati ya {{total}}',
     ownVideo: 'Video yako',
+    returnToCall: 'Gusa ili kurudi kwenye simu',
     mute: 'Nyamazisha',
     unmute: 'Washa maikrofoni',
     cameraOff: 'Zima kamera',
@@ -100,7 +100,9 @@ export const calls: typeof english = {
   },
   lost: {
     title: 'Mtandao umekatika',
-    body: 'Simu imeisha. Unalipwa hadi pale mtandao wako ulipokatika, na muhtasari utakuwa kwenye Mapato.',
+    refundedBody: 'Simu haikuweza kuanza, kwa hiyo mwanafunzi atarejeshewa malipo.',
+    billedBody:
+      'Simu imeisha. Unalipwa hadi pale mtandao wako ulipokatika, na muhtasari utakuwa kwenye Mapato.',
   },
   summary: {
     title: 'Muhtasari wa simu',
@@ -115,11 +117,8 @@ export const calls: typeof english = {
     minutesWithExtra: '{{booked}} + {{extra}} za ziada',
     studentPaid: 'Mwanafunzi alilipa',
     refund: 'Marejesho',
-    gross: 'Jumla',
-    fee: 'Ada ya huduma ({{rate}})',
-    net: 'Mapato halisi',
   },
-  states: { scheduled: 'miadi imewekwa', ringing: 'inaita', live: 'inaendelea' },
+  states: { scheduled: 'miadi imewekwa', inProgress: 'inaendelea' },
   outcomes: {
     timeExpired: 'muda uliolipiwa uliisha',
     endedByExpert: 'ulikata simu',

@@ -8,16 +8,19 @@ import { contentStyles } from '../../components/common/ScrollContent';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
 import { TitleBar } from '../../components/common/TitleBar';
 import { BookingStatusButton } from '../../components/inbox/BookingStatusButton';
+import { ConversationList } from '../../components/inbox/ConversationList';
+import { NextCallBanner } from '../../components/inbox/NextCallBanner';
 import { ThreadList } from '../../components/inbox/ThreadList';
 import { VerificationBanner } from '../../components/verification/VerificationBanner';
-import { useActiveThreads, useInboxCounts, useWaitingThreads } from '../../hooks/inbox/useThreadLists';
+import { useUpcomingCalls } from '../../hooks/calls/useCalls';
+import { useInboxCounts, useWaitingThreads } from '../../hooks/inbox/useThreadLists';
 
 export function InboxScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [tab, setTab] = useState<'paid' | 'conversations'>('paid');
   const waitingThreads = useWaitingThreads();
-  const activeThreads = useActiveThreads();
+  const nextCall = useUpcomingCalls().items?.[0];
   const { waitingCount, hasMoreWaiting, unreadConversationCount } = useInboxCounts();
 
   return (
@@ -32,6 +35,7 @@ export function InboxScreen() {
       </TitleBar>
       <View style={contentStyles.fixed}>
         <VerificationBanner />
+        {nextCall && <NextCallBanner call={nextCall} />}
         <SegmentedTabs
           tabs={[
             {
@@ -49,15 +53,18 @@ export function InboxScreen() {
           onSelect={setTab}
         />
       </View>
-      <ThreadList
-        key={tab}
-        threads={tab === 'paid' ? waitingThreads : activeThreads}
-        emptyState={{
-          icon: tab === 'paid' ? 'message-question-outline' : 'forum-outline',
-          title: t(`inbox.${tab}.emptyTitle`),
-          body: t(`inbox.${tab}.emptyBody`),
-        }}
-      />
+      {tab === 'paid' ? (
+        <ThreadList
+          threads={waitingThreads}
+          emptyState={{
+            icon: 'message-question-outline',
+            title: t('inbox.paid.emptyTitle'),
+            body: t('inbox.paid.emptyBody'),
+          }}
+        />
+      ) : (
+        <ConversationList />
+      )}
     </ScreenFrame>
   );
 }

@@ -10,7 +10,7 @@ import {
   type CallState,
   type LiveCall,
 } from './documents';
-import { getCallDeadline, getHeartbeatDeadline, getPaidEndAt } from './timing';
+import { getCallDeadline, getHeartbeatDeadline, getPaidEndAt, getStartedMinutes } from './timing';
 
 /** An outcome with a `refundReason` refunds the unused minutes; any other refunds nothing. */
 const OUTCOME_RULES: Record<CallOutcome, { state: CallState; refundReason: CallRefundReason | null }> = {
@@ -90,10 +90,7 @@ export function sumCallPayments(payments: CallPayment[]): AmountBreakdown {
   return { grossTzs, feeTzs, netTzs: grossTzs - feeTzs };
 }
 
-/**
- * Computes the bill of `call`. A started minute counts as used. Used minutes are taken from the oldest
- * payment first, so a refund comes from the newest.
- */
+/** Computes the bill of `call`. Used minutes are taken from the oldest payment, so refunds come from the newest. */
 export function calculateCallSettlement(call: Call, termination: CallTermination): CallSettlement {
   const { serverStartAt, ratePerMinTzs } = call;
   const { outcome, serverEndAt } = termination;
@@ -105,7 +102,7 @@ export function calculateCallSettlement(call: Call, termination: CallTermination
 
   const retainedPayments: CallPayment[] = [];
   const refunds: CallRefund[] = [];
-  let unallocatedTzs = Math.ceil(billedSeconds / 60) * ratePerMinTzs;
+  let unallocatedTzs = getStartedMinutes(billedSeconds) * ratePerMinTzs;
   for (const payment of call.payments) {
     const usedTzs = Math.min(payment.amountTzs, unallocatedTzs);
     unallocatedTzs -= usedTzs;

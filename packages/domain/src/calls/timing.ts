@@ -13,6 +13,11 @@ export function getPaidMinutes({ payments }: Pick<Call, 'payments'>): number {
   return payments.reduce((sum, { minutes }) => sum + minutes, 0);
 }
 
+/** A started minute counts as used. */
+export function getStartedMinutes(billedSeconds: number): number {
+  return Math.ceil(billedSeconds / 60);
+}
+
 export function getPaidEndAt(call: LiveCall): Date {
   return addMilliseconds(call.serverStartAt, getPaidMinutes(call) * MINUTE_MS);
 }

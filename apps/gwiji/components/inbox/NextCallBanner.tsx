@@ -1,0 +1,38 @@
+import { getSecondsUntil, SECOND_MS, type Call } from '@gwiji/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/common/useCurrentTime';
+import { useDateFormatter } from '../../hooks/common/useDateFormatter';
+import { getFirstName } from '../../lib/chat/names';
+import { formatClockTime } from '../../lib/dates';
+import { TintedBanner } from '../common/TintedBanner';
+
+const MAX_COUNTDOWN_MINUTES = 60;
+
+export function NextCallBanner({ call: { scheduledAt, studentName, bookedMinutes } }: { call: Call }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay } = useDateFormatter();
+  const minutes = Math.ceil(getSecondsUntil(scheduledAt, useCurrentTime(15 * SECOND_MS)) / 60);
+
+  function getTitle(): string {
+    if (minutes === 0) return t('calls.upcoming.startsNow');
+    if (minutes <= MAX_COUNTDOWN_MINUTES) return t('calls.upcoming.startsIn', { minutes });
+    return t('calls.upcoming.next', { day: formatDay(scheduledAt) });
+  }
+
+  return (
+    <TintedBanner
+      icon="video-outline"
+      color="info"
+      title={getTitle()}
+      onPress={() => navigation.navigate('UpcomingCalls')}
+    >
+      {[
+        getFirstName(studentName),
+        formatClockTime(scheduledAt),
+        t('common.minuteCount', { minutes: bookedMinutes }),
+      ].join(' · ')}
+    </TintedBanner>
+  );
+}
