@@ -31,13 +31,17 @@ export const callSkipActions = {
       }),
   }),
 
-  backdateHeartbeat: defineAction({
-    input: z.object({ callId: callIdField, party: z.enum(['expert', 'student']), ageSeconds: z.number() }),
-    run: ({ services }, { callId, party, ageSeconds }) =>
+  /** Moves the student's last heartbeat to `gapSeconds` before the expert's. */
+  backdateStudentHeartbeat: defineAction({
+    input: z.object({ callId: callIdField, gapSeconds: z.number() }),
+    run: ({ services }, { callId, gapSeconds }) =>
       rewriteCallTimes(services, callId, (call, now) => {
         assertCallLive(call, now);
-        const heartbeatAt = addMilliseconds(now, -ageSeconds * SECOND_MS);
-        return { ...call, lastHeartbeatAt: { ...call.lastHeartbeatAt, [party]: heartbeatAt } };
+        const { expert } = call.lastHeartbeatAt;
+        return {
+          ...call,
+          lastHeartbeatAt: { expert, student: addMilliseconds(expert, -gapSeconds * SECOND_MS) },
+        };
       }),
   }),
 };

@@ -6,7 +6,7 @@ import { getDataOrThrow } from '../../../functions/src/runtime/collections';
 import { seedCallHistory } from '../../seed/callHistory';
 import type { SimulatorContext } from '../context';
 import { defineAction } from '../defineAction';
-import { startHeartbeats, stopHeartbeats } from '../studentHeartbeats';
+import { startHeartbeats, stopHeartbeats } from '../heartbeats';
 import { CALL_SECTION, callIdField } from './callFields';
 import { callSkipActions } from './callSkips';
 import { expertIdField, studentIdField } from './fields';
@@ -79,7 +79,10 @@ export const callActions = {
   dropCall: defineAction({
     form: { section: CALL_SECTION, title: 'Drop the connection' },
     input: z.object({ callId: callIdField }),
-    run: async (_context, { callId }) => stopHeartbeats(callId),
+    async run(context, { callId }) {
+      const { student } = await getCallAndStudent(context, callId);
+      stopHeartbeats(student, callId);
+    },
   }),
 
   sendHeartbeats: defineAction({
@@ -93,12 +96,13 @@ export const callActions = {
 
   ...callSkipActions,
 
-  /** Accepts the ring as the expert, outside the app. */
+  /** Accepts the ring and stays in the call, as the expert's other phone would. */
   acceptCall: defineAction({
     input: z.object({ expertId: z.string(), callId: z.string() }),
     async run(context, { expertId, callId }) {
       const expert = await context.getClient(expertId, 'expert');
-      return expert.callFunction('acceptCall', { callId });
+      await expert.callFunction('acceptCall', { callId });
+      await startHeartbeats(expert, callId);
     },
   }),
 
