@@ -45,7 +45,7 @@ describe('billing', () => {
   it('acceptance 7: accepting a paid extension adds 5:00 to the timer', async () => {
     const { callId } = await launchInLiveCall();
     await runAction('skipToCallEnd', { callId });
-    await screen.findByText('Less than 2 minutes left');
+    await screen.findByText('The last 2 minutes');
 
     await runAction('requestExtension', { callId, minutes: 5 });
     await pressButton('Add 5:00');

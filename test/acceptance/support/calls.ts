@@ -8,7 +8,7 @@ export async function launchWithBooking(bookingOptions = {}) {
   const { device, expertId } = await launchAsExpert();
   await screen.findByText('No new questions yet');
   const { callId } = await runAction('bookCall', { expertId, ...bookingOptions });
-  await screen.findByText(/^Neema · /);
+  await screen.findByText(/^Neema Kimaro · /);
   return { device, expertId, callId, callMedia: device.services.callMedia };
 }
 

@@ -106,7 +106,7 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.pressTab(t('inbox.conversations.title'));
     await app.waitForText('Elia Massawe');
     await captureScreen(app, 'calls-conversations');
-    await app.pressButton('Baraka · ');
+    await app.pressButton('Baraka Mushi · ');
     await captureScreen(app, 'calls-upcoming');
     await app.pressButton(t('calls.cancel.action'));
     await captureScreen(app, 'calls-cancel');

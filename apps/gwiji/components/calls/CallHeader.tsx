@@ -1,7 +1,7 @@
 import type { LiveCall } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, type ColorName } from '../../constants/theme';
+import { GAP, MIN_TOUCH_SIZE, RADIUS, type ColorName } from '../../constants/theme';
 import type { CallMediaState } from '../../hooks/calls/useCallMedia';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import type { MediaStatus } from '../../services/callMedia';
@@ -57,8 +57,13 @@ export function CallHeader({ call, media }: { call: LiveCall; media: CallMediaSt
 
 const useStyles = createThemedStyles((colors) => ({
   header: { flex: 1 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 8 },
   // An opaque background keeps a pill readable over any video.
-  pillBackground: { maxWidth: '100%', borderRadius: RADIUS.card, backgroundColor: colors.background },
-  switch: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  pillBackground: {
+    maxWidth: '100%',
+    marginTop: GAP,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.background,
+  },
+  switch: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
 }));

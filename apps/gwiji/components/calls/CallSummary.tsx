@@ -2,6 +2,7 @@ import { isCallFinished, type Call } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LoadState } from '../../hooks/common/useLiveList';
+import { StudentMenu } from '../accounts/StudentMenu';
 import { ActionButton } from '../common/ActionButton';
 import { LoadPlaceholder } from '../common/LoadPlaceholder';
 import { ScreenFrame } from '../common/ScreenFrame';
@@ -46,7 +47,9 @@ export function CallSummary({ call, loadState, onOpenThread, onClose }: CallSumm
       <BackBar
         title={t(call && !isCallFinished(call) ? 'calls.title' : 'calls.summary.title')}
         onBack={onClose}
-      />
+      >
+        {call && <StudentMenu student={call} source="calls" sourceId={call.id} />}
+      </BackBar>
       <ScrollContent footer={footer}>
         {call ? <CallDetails call={call} /> : <LoadPlaceholder loadState={loadState} />}
       </ScrollContent>

@@ -60,7 +60,7 @@ export function IncomingCallView({ call, onAccept }: { call: Call; onAccept(): v
             icon="video"
             label={t('calls.incoming.accept')}
             isDisabled={isDisabled}
-            isLoading={accepting.isRunning}
+            isLoading={isAnswered && !rejecting.isRunning}
             onPress={accepting.runAction}
           />
         </View>

@@ -4,10 +4,12 @@ import { createTint, RADIUS } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { UserAvatar } from '../common/UserAvatar';
 
-/** The student's avatar inside two rings, sized by the height of the screen. */
+const SHORT_SCREEN_HEIGHT = 700;
+
+/** The student's avatar inside two rings. */
 export function RingingAvatar({ call }: { call: Call }) {
   const styles = useStyles();
-  const size = Math.round(useWindowDimensions().height * 0.15);
+  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 72 : 120;
   const spacing = { padding: size / 5 };
   return (
     <View style={[styles.ring, styles.outerRing, spacing]}>

@@ -1,13 +1,13 @@
-import { getSecondsUntil, SECOND_MS, type Call } from '@gwiji/domain';
+import { getSecondsUntil, SECOND_MS, truncateText, type Call } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
-import { getFirstName } from '../../lib/chat/names';
 import { formatClockTime } from '../../lib/dates';
 import { TintedBanner } from '../common/TintedBanner';
 
 const MAX_COUNTDOWN_MINUTES = 60;
+const MAX_NAME_LENGTH = 20;
 
 export function NextCallBanner({ call: { scheduledAt, studentName, bookedMinutes } }: { call: Call }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function NextCallBanner({ call: { scheduledAt, studentName, bookedMinutes
       onPress={() => navigation.navigate('UpcomingCalls')}
     >
       {[
-        getFirstName(studentName),
+        truncateText(studentName, MAX_NAME_LENGTH),
         formatClockTime(scheduledAt),
         t('common.minuteCount', { minutes: bookedMinutes }),
       ].join(' · ')}

@@ -55,7 +55,7 @@ export const calls = {
     },
   },
   notices: {
-    endingSoon: { title: 'Less than 2 minutes left', body: 'The student can pay for more time now.' },
+    endingSoon: { title: 'The last 2 minutes', body: 'The student can pay for more time now.' },
     expertReconnecting: {
       title: 'Reconnecting…',
       body: 'The call ends after 60 seconds without a connection.',

@@ -57,7 +57,7 @@ export const calls: typeof english = {
     },
   },
   notices: {
-    endingSoon: { title: 'Zimebaki chini ya dakika 2', body: 'Mwanafunzi anaweza kulipia muda zaidi sasa.' },
+    endingSoon: { title: 'Dakika 2 za mwisho', body: 'Mwanafunzi anaweza kulipia muda zaidi sasa.' },
     expertReconnecting: {
       title: 'Inaunganisha tena…',
       body: 'Simu hukatika baada ya sekunde 60 bila mtandao.',
