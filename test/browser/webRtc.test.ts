@@ -6,7 +6,7 @@ import { runAction } from '../../dev/simulator/client';
 import { getStackPorts } from '../../dev/stackAddresses';
 import { startHttpServer } from '../support/httpServer';
 import { openPage } from './support/appPage';
-import { FAKE_MEDIA_ARGUMENTS } from './support/calls';
+import { FAKE_MICROPHONE_ARGUMENTS } from './support/chatSteps';
 
 const { auth } = createEmulatorAdminClients(PROJECT_ID);
 const { outputFiles } = await build({
@@ -29,7 +29,7 @@ async function openPeer(call, role, peerId) {
   const { url } = await startHttpServer((_request, response) =>
     response.setHeader('content-type', 'text/html').end('<video autoplay muted></video>'),
   );
-  const page = await openPage({}, [...FAKE_MEDIA_ARGUMENTS, '--allow-loopback-in-peer-connection']);
+  const page = await openPage({}, [...FAKE_MICROPHONE_ARGUMENTS, '--allow-loopback-in-peer-connection']);
   await page.goto(url);
   await page.addScriptTag({ content: outputFiles[0].text });
   const token = await auth.createCustomToken(call[`${role}Id`], { role });

@@ -1,12 +1,11 @@
 import { runAction } from '../../../dev/simulator/client';
 import { openApp } from './appPage';
-
-export const FAKE_MEDIA_ARGUMENTS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+import { FAKE_MICROPHONE_ARGUMENTS } from './chatSteps';
 
 /** Opens the empty Inbox of a new expert, with the steps of a call. */
 export async function openAppForCalls(variant = {}) {
   const { contact, expertId } = await runAction('createExpert', {});
-  const app = await openApp(variant, FAKE_MEDIA_ARGUMENTS);
+  const app = await openApp(variant, FAKE_MICROPHONE_ARGUMENTS);
   const { t, page } = app;
   await app.signIn(contact);
   await app.waitForText(t('inbox.paid.emptyTitle'));
