@@ -5,6 +5,7 @@ const SECRET_NAMES_BY_SERVICE = {
   paymentsGateway: 'PAYMENTS_SECRET',
   smsSender: 'SMS_SECRET',
   emailSender: 'SMTP_URL',
+  pushSender: 'PUSH_SECRET',
 };
 
 /** Returns a set that collects the secrets that calls on `services` need from now on. */
