@@ -51,7 +51,13 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...TEXT_VARIANTS.caption, fontWeight: 'normal' },
+        // The negative margin cancels the tab's padding, so the Swahili labels fit at 320 dp.
+        tabBarLabelStyle: {
+          ...TEXT_VARIANTS.caption,
+          fontWeight: 'normal',
+          marginHorizontal: -5,
+          maxWidth: 96,
+        },
         tabBarBadgeStyle: { color: colors.onAccentFill, fontFamily: FONT_FAMILIES.bold },
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 3 },
       }}
