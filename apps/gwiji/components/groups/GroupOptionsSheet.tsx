@@ -1,5 +1,6 @@
 import { formatTzs, type Group } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useUpdateGroup } from '../../hooks/groups/useGroupActions';
 import { BottomSheet, type SheetProps } from '../common/BottomSheet';
@@ -24,13 +25,16 @@ export function GroupOptionsSheet({ group, onEdit, onArchive, onDismiss }: Group
   const updates = { isAnnouncementsOnly: useUpdateGroup(group.id), isMuted: useUpdateGroup(group.id) };
 
   return (
-    <BottomSheet title={group.name} onDismiss={onDismiss}>
-      <ThemedText variant="detailStrong" color="accentText">
-        {t('groups.options.summary', { subject: group.subject, price: formatTzs(group.monthlyPriceTzs) })}
-      </ThemedText>
-      <ThemedText color="textSecondary" numberOfLines={4}>
-        {group.description}
-      </ThemedText>
+    <BottomSheet title={t('groups.options.title')} onDismiss={onDismiss}>
+      <View>
+        <ThemedText variant="bodyStrong">{group.name}</ThemedText>
+        <ThemedText variant="detailStrong" color="accentText">
+          {t('groups.options.summary', { subject: group.subject, price: formatTzs(group.monthlyPriceTzs) })}
+        </ThemedText>
+        <ThemedText variant="detail" color="textSecondary" numberOfLines={4}>
+          {group.description}
+        </ThemedText>
+      </View>
       <ConnectionNotice />
       <RowGroup>
         {SETTINGS.map((setting) => (

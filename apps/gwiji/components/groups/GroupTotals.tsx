@@ -12,7 +12,9 @@ function TotalTile({ label, value }: { label: string; value: string }) {
       <ThemedText variant="detail" color="textSecondary">
         {label}
       </ThemedText>
-      <ThemedText variant="headline">{value}</ThemedText>
+      <ThemedText variant="headline" style={styles.value}>
+        {value}
+      </ThemedText>
     </SurfaceCard>
   );
 }
@@ -33,4 +35,5 @@ export function GroupTotals({ groups }: { groups: Group[] }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tile: { flexGrow: 1 },
+  value: { fontSize: 23 },
 });

@@ -9,7 +9,9 @@ import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { UserAvatar } from '../common/UserAvatar';
 
-export const MEMBERSHIP_DATE_PATTERN = 'D MMM YYYY';
+// No-break spaces keep a date on one line.
+const DAY_PATTERN = 'D\u00A0MMM';
+export const MEMBERSHIP_DATE_PATTERN = `${DAY_PATTERN}\u00A0YYYY`;
 
 const RENEWAL_COLORS: Record<RenewalState, ColorName> = {
   scheduled: 'success',
@@ -36,6 +38,7 @@ export const MemberRow = memo(function MemberRow({
   const { formatPattern } = useDateFormatter();
   // The server records `stopped` only on the renewal day.
   const renewalState = areRenewalsStopped && isRenewing(member) ? 'stopped' : member.renewalState;
+  const datePattern = member.state === 'active' ? DAY_PATTERN : MEMBERSHIP_DATE_PATTERN;
 
   return (
     <View style={styles.row}>
@@ -48,7 +51,7 @@ export const MemberRow = memo(function MemberRow({
           <View style={styles.details}>
             <ThemedText variant="detail" color="textSecondary">
               {t('groups.members.paidUntil', {
-                date: formatPattern(member.paidUntil, MEMBERSHIP_DATE_PATTERN),
+                date: formatPattern(member.paidUntil, datePattern),
               })}
             </ThemedText>
             <ThemedText variant="detailStrong" color={RENEWAL_COLORS[renewalState]}>

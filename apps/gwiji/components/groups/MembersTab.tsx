@@ -2,6 +2,7 @@ import { areRenewalsStopped, type AcceptedMembership, type Group } from '@gwiji/
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { GUTTER } from '../../constants/theme';
 import { useExpert } from '../../hooks/app/useSession';
 import { useMembers, type MemberState } from '../../hooks/groups/useMembers';
@@ -32,7 +33,7 @@ export function MembersTab({ group }: { group: Group }) {
   const emptyReason = members.isSearch ? 'search' : selectedState;
 
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <View style={styles.filters}>
         <MemberSearchField text={searchText} onChange={setSearchText} />
         <ChipGroup>
@@ -72,11 +73,12 @@ export function MembersTab({ group }: { group: Group }) {
       {memberToRemove && (
         <RemoveMemberSheet member={memberToRemove} onDismiss={() => setMemberToRemove(null)} />
       )}
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   filters: { gap: 4, paddingHorizontal: GUTTER, paddingBottom: 4 },
   rows: { gap: 0 },
 });

@@ -38,7 +38,7 @@ export const groups: typeof english = {
     perMember: 'kwa mtu',
     priceNotice: 'Bei mpya ni kwa wanachama wapya. Wengine wanabaki na bei waliyojiunga nayo.',
     cap: 'Kikomo cha wanachama',
-    capRange: 'Kuanzia {{min}} hadi {{max}}. Maombi ya kujiunga yanahesabiwa pia.',
+    capRange: 'Kuanzia {{min}} hadi {{max}}. Maombi yanahesabiwa pia.',
     occupancy: 'Wanachama na maombi kwa sasa: {{seatCount}}',
     icon: 'Alama',
     create: 'Unda kikundi',
@@ -101,7 +101,7 @@ export const groups: typeof english = {
     confirm: 'Ondoa mwanachama',
   },
   requests: {
-    hint: 'Maombi yasiyojibiwa hurejeshewa pesa baada ya saa {{hours}}.',
+    hint: 'Yasiyojibiwa hurejeshewa pesa baada ya saa {{hours}}.',
     offline: 'Unganisha mtandao ili kujibu.',
     selectAll: 'Chagua yote',
     paid: 'Amelipa {{price}}',

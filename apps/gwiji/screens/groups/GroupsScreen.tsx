@@ -55,6 +55,11 @@ export function GroupsScreen() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  createButton: { marginRight: GAP, borderRadius: RADIUS.button, backgroundColor: colors.accentFill },
+  createButton: {
+    marginRight: GAP,
+    marginVertical: 10,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.accentFill,
+  },
   stack: { gap: GAP },
 }));
