@@ -1,4 +1,4 @@
-const BASIS_POINTS_PER_UNIT = 10_000;
+export const BASIS_POINTS_PER_UNIT = 10_000;
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
 
