@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSmtpServer } from '../../../dev/simulator/routes/sentMessages';
 import { startHttpServer } from '../../../test/support/httpServer';
@@ -41,22 +42,31 @@ describe('createHttpSmsSender', () => {
 });
 
 describe('createSmtpEmailSender', () => {
-  it('delivers the text to an SMTP server', async () => {
-    const receivedMessages = [];
-    const server = createSmtpServer(receivedMessages).listen(0, '127.0.0.1');
+  const EMAIL = { to: 'amina@example.com', subject: 'Code', text: '123456' };
+
+  async function createSender(server, timeoutMs) {
     await once(server, 'listening');
     onTestFinished(() => void server.close());
     const settings = {
       SMTP_URL: `smtp://127.0.0.1:${server.address().port}`,
       EMAIL_FROM: 'codes@gwiji.example',
     };
+    return createSmtpEmailSender((name) => settings[name], timeoutMs);
+  }
 
-    await createSmtpEmailSender((name) => settings[name]).send({
-      to: 'amina@example.com',
-      subject: 'Code',
-      text: '123456',
-    });
+  it('delivers the text to an SMTP server', async () => {
+    const receivedMessages = [];
+    const sender = await createSender(createSmtpServer(receivedMessages).listen(0, '127.0.0.1'));
+
+    await sender.send(EMAIL);
 
     expect(receivedMessages).toMatchObject([{ to: 'amina@example.com', text: '123456' }]);
+  });
+
+  it('rejects when the server stops answering after its greeting', async () => {
+    const server = createServer((socket) => socket.resume().write('220 ready\r\n'));
+    const sender = await createSender(server.listen(0, '127.0.0.1'), 200);
+
+    await expect(sender.send(EMAIL)).rejects.toMatchObject({ code: 'ETIMEDOUT' });
   });
 });
