@@ -18,7 +18,10 @@ export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH, {
   tooLong: 'messageTooLong',
 });
 
-export const captionSchema = z.string().trim().max(MAX_MESSAGE_LENGTH, 'messageTooLong');
+export const captionSchema = z
+  .string()
+  .trim()
+  .refine((text) => text.length <= MAX_MESSAGE_LENGTH, 'messageTooLong');
 
 // Firestore rejects `undefined`, so the two functions below leave out each field that is not set.
 

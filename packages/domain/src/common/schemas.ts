@@ -17,11 +17,14 @@ export function createRangeSchema({ min, max }: IntegerRange, errorCode: ErrorCo
   return z.int(errorCode).min(min, errorCode).max(max, errorCode);
 }
 
-/** Accepts trimmed text that has a visible character and at most `maxLength` characters. */
+/**
+ * Accepts trimmed text that has a visible character and at most `maxLength` UTF-16 units, which is how the
+ * Firestore rules measure text. Zod's `max` counts code points.
+ */
 export function createTextSchema(maxLength: number, errorCodes: { empty: ErrorCode; tooLong: ErrorCode }) {
   return z
     .string(errorCodes.empty)
     .trim()
-    .max(maxLength, errorCodes.tooLong)
+    .refine((text) => text.length <= maxLength, errorCodes.tooLong)
     .refine((text) => normalizeInput(text) !== '', errorCodes.empty);
 }
