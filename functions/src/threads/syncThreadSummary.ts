@@ -1,14 +1,14 @@
 import { createMessagePreview, getThreadPath, isThreadFinished } from '@gwiji/domain';
 import { countUnreadMessages, getNewestMessage } from '../chat/messages';
-import { runTransaction } from '../runtime/transaction';
+import { syncDerivedFields } from '../runtime/syncDerivedFields';
 import type { ServerServices } from '../services/serverServices';
-import { getThread, hasExpertReplied, updateThread } from './threads';
+import { getThreadCollection, hasExpertReplied } from './threads';
 
 /** Recomputes the preview, the unread count and the `active` state. It never reopens a finished thread. */
 export function syncThreadSummary(services: ServerServices, threadId: string): Promise<void> {
-  return runTransaction(services, async (context) => {
+  const reference = getThreadCollection(services.firestore).doc(threadId);
+  return syncDerivedFields(services, reference, async (context, thread) => {
     const chatPath = getThreadPath(threadId);
-    const thread = await getThread(context, threadId);
     const [newestMessage, expertUnreadCount, hasFirstReply] = await Promise.all([
       getNewestMessage(context, chatPath),
       isThreadFinished(thread)
@@ -16,13 +16,13 @@ export function syncThreadSummary(services: ServerServices, threadId: string): P
         : countUnreadMessages(context, chatPath, { readerId: thread.expertId, senderId: thread.studentId }),
       thread.state === 'awaitingReply' && hasExpertReplied(context, thread),
     ]);
-    if (!newestMessage) return;
+    if (!newestMessage) return {};
 
-    updateThread(context, threadId, {
+    return {
       state: hasFirstReply ? 'active' : thread.state,
       lastMessage: createMessagePreview(newestMessage),
       lastMessageAt: newestMessage.sentAt,
       expertUnreadCount,
-    });
+    };
   });
 }
