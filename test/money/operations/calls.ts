@@ -6,6 +6,7 @@ import { endCall } from '../../../functions/src/calls/liveCall';
 import { requestExtension } from '../../../functions/src/calls/requestExtension';
 import { respondToExtension } from '../../../functions/src/calls/respondToExtension';
 import { acceptCall, initiateCall, rejectCall } from '../../../functions/src/calls/ringing';
+import { GATEWAY_OUTCOMES } from '../../fakes/paymentsGateway';
 import { advanceLiveCall, getStoredCall } from '../../support/calls';
 import { listDocuments } from '../../support/testServices';
 import { sumField } from '../sums';
@@ -29,6 +30,8 @@ async function bookRandomCall({ services, expertId, studentIds, chooseInteger, c
 
 /** Returns null when the booking was not paid at once. */
 async function startLiveCall(model) {
+  // An earlier call that was left ringing or live has passed its deadline by then.
+  model.services.clock.advanceTime(2 * MINUTE_MS);
   const booking = await bookRandomCall(model, 0);
   if (!booking.isPaid) return null;
   await initiateCall(booking.services, booking.studentId, booking);
@@ -50,6 +53,10 @@ async function extendRandomly({ chooseInteger, chooseItem }, booking) {
   );
   await advanceLiveCall(booking, remainingSeconds - chooseInteger(1, 120));
 
+  services.paymentsGateway.queueOutcome(
+    expertId,
+    chooseItem(['completed', 'completed', ...GATEWAY_OUTCOMES]),
+  );
   const minutes = chooseInteger(1, 4);
   const request = { requestId: randomUUID(), callId, minutes, expectedPriceTzs: minutes * ratePerMinTzs };
   const { paymentId: extensionId, state } = await requestExtension(services, studentId, request);
@@ -88,8 +95,10 @@ export const operations = {
   },
 
   runExtendedCall: {
-    weight: 3,
+    weight: 5,
     async run(model) {
+      // The booking succeeds here, so that the gateway faults reach the extensions.
+      model.services.paymentsGateway.clearOutcomes(model.expertId);
       const booking = await startLiveCall(model);
       if (!booking) return;
       for (let count = model.chooseInteger(1, 2); count > 0; count--) await extendRandomly(model, booking);
