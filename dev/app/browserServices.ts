@@ -8,19 +8,18 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 import { browserTextFileSharing } from './browserTextFileSharing';
 import { createEmulatorFirebase } from './emulatorFirebase';
 import { createFakeCallMedia } from './fakeCallMedia';
+import { createScriptedPushService } from './scriptedPushService';
 
 export function createBrowserServices(): AppServices {
+  const ports = getPortsFromAppPort(Number(location.port));
   return {
-    firebase: createEmulatorFirebase(
-      location.hostname,
-      getPortsFromAppPort(Number(location.port)),
-      browserLocalPersistence,
-    ),
+    firebase: createEmulatorFirebase(location.hostname, ports, browserLocalPersistence),
     networkMonitor: browserNetworkMonitor,
     localDatabase: createSqliteDatabase(),
     fileTransfer: browserFileTransfer,
     textFileSharing: browserTextFileSharing,
     callMedia: createFakeCallMedia(),
+    pushService: createScriptedPushService(location.hostname, ports.simulator),
     TimePicker: BrowserTimePicker,
   };
 }

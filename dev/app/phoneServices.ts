@@ -9,17 +9,20 @@ import Constants from 'expo-constants';
 import { getPortsFromAppPort } from '../environment';
 import { createEmulatorFirebase } from './emulatorFirebase';
 import { createFakeCallMedia } from './fakeCallMedia';
+import { createScriptedPushService } from './scriptedPushService';
 
 /** The emulators run on the machine that serves the bundle. */
 export function createPhoneServices(): AppServices {
   const { hostname, port } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const ports = getPortsFromAppPort(Number(port));
   return {
-    firebase: createEmulatorFirebase(hostname, getPortsFromAppPort(Number(port)), getDevicePersistence()),
+    firebase: createEmulatorFirebase(hostname, ports, getDevicePersistence()),
     networkMonitor: netInfoMonitor,
     localDatabase: createSqliteDatabase(),
     fileTransfer: deviceFileTransfer,
     textFileSharing: deviceTextFileSharing,
     callMedia: createFakeCallMedia(),
+    pushService: createScriptedPushService(hostname, ports.simulator),
     TimePicker: NativeTimePicker,
   };
 }

@@ -1,3 +1,6 @@
-export type NotificationRoutes = Record<never, never>;
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { Stack } from './routes';
 
-export const notificationScreens = <></>;
+export type NotificationRoutes = { Notifications: undefined };
+
+export const notificationScreens = <Stack.Screen name="Notifications" component={NotificationsScreen} />;

@@ -3,6 +3,7 @@ import type { FileTransfer } from './fileTransfer';
 import type { FirebaseConnection } from './firebaseConnection';
 import type { LocalDatabase } from './localDatabase';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PushService } from './pushService';
 import type { TextFileSharing } from './textFileSharing';
 import type { TimePicker } from './timePicker';
 
@@ -14,5 +15,6 @@ export interface AppServices {
   fileTransfer: FileTransfer;
   textFileSharing: TextFileSharing;
   callMedia: CallMedia;
+  pushService: PushService;
   TimePicker: TimePicker;
 }

@@ -4,6 +4,7 @@ import { createFirebaseConnection, getDevicePersistence } from './firebaseConnec
 import { getFirebaseSettings } from './firebaseSettings';
 import { createSqliteDatabase } from './localDatabase';
 import { netInfoMonitor } from './networkMonitor';
+import { createExpoPushService } from './push/expoPushService';
 import { deviceTextFileSharing } from './textFileSharing';
 import { NativeTimePicker } from './timePicker';
 import { createWebRtcCallMedia } from './webRtcCallMedia';
@@ -16,6 +17,7 @@ export function createDeviceServices(): AppServices {
     fileTransfer: deviceFileTransfer,
     textFileSharing: deviceTextFileSharing,
     callMedia: createWebRtcCallMedia(),
+    pushService: createExpoPushService(netInfoMonitor),
     TimePicker: NativeTimePicker,
   };
 }

@@ -3,10 +3,12 @@ import { act, render, screen } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import { AppState } from 'react-native';
 import { createApp } from '../../../apps/gwiji/createApp';
 import { getDevicePersistence } from '../../../apps/gwiji/services/firebaseConnection';
 import { createEmulatorFirebase } from '../../../dev/app/emulatorFirebase';
 import { createFakeCallMedia } from '../../../dev/app/fakeCallMedia';
+import { FakePushService } from '../../../dev/app/fakePushService';
 import { LOOPBACK_HOST } from '../../../dev/environment';
 import { runAction } from '../../../dev/simulator/client';
 import { getStackPorts } from '../../../dev/stackAddresses';
@@ -17,11 +19,25 @@ import { FakeNetwork } from '../../fakes/network';
 import { createFakeTextFileSharing } from '../../fakes/textFileSharing';
 
 const networks = [];
+const appStateListeners = new Set();
 
 // The SDK logs each dropped connection, and these tests drop many.
 setLogLevel('silent');
 
 const deleteFirebaseApps = () => Promise.all(getApps().map(deleteApp));
+
+function setAppState(state) {
+  AppState.currentState = state;
+  act(() => [...appStateListeners].forEach((listener) => listener(state)));
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
 
 afterEach(async () => {
   await deleteFirebaseApps();
@@ -42,6 +58,7 @@ export async function createDevice() {
     fileTransfer: createFakeFileTransfer(network),
     textFileSharing: createFakeTextFileSharing(),
     callMedia: createFakeCallMedia(),
+    pushService: new FakePushService(),
     TimePicker: FakeTimePicker,
   };
 
@@ -52,13 +69,24 @@ export async function createDevice() {
     render(<App />);
   }
 
-  async function restartApp() {
+  async function closeApp() {
     screen.unmount();
     await deleteFirebaseApps();
+  }
+
+  async function restartApp() {
+    await closeApp();
     await launchApp();
   }
 
-  return { services, launchApp, restartApp, setOnline: (isOnline) => act(() => network.setOnline(isOnline)) };
+  return {
+    services,
+    launchApp,
+    closeApp,
+    restartApp,
+    setAppState,
+    setOnline: (isOnline) => act(() => network.setOnline(isOnline)),
+  };
 }
 
 export async function launchSignedOut() {
