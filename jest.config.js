@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -9,11 +11,16 @@ const TRANSFORMED_PACKAGES = [
   'p-',
 ];
 
-function createProject(platform, testMatch) {
+/** The files with a test titled `acceptance N`. `npm test` repeats those tests on the iOS preset. */
+const ACCEPTANCE_CHECK_FILES = readdirSync('test/acceptance')
+  .map((fileName) => `test/acceptance/${fileName}`)
+  .filter((path) => path.includes('.test.') && /acceptance \d/.test(readFileSync(path, 'utf8')));
+
+function createProject(displayName, platform, pathPatterns) {
   return {
-    displayName: platform,
+    displayName,
     preset: `jest-expo/${platform}`,
-    testMatch,
+    testMatch: pathPatterns.map((pattern) => `<rootDir>/${pattern}`),
     testEnvironment: '<rootDir>/test/jest/environment.cjs',
     resolver: '<rootDir>/test/jest/resolver.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -31,5 +38,9 @@ function createProject(platform, testMatch) {
 export default {
   maxWorkers: 2,
   testTimeout: 120_000,
-  projects: [createProject('android', ['<rootDir>/{apps,test/acceptance}/**/*.test.{ts,tsx}'])],
+  projects: [
+    createProject('android', 'android', ['{apps,test/acceptance}/**/*.test.{ts,tsx}']),
+    createProject('ios', 'ios', ['apps/**/*.test.{ts,tsx}']),
+    createProject('ios-acceptance', 'ios', ACCEPTANCE_CHECK_FILES),
+  ],
 };
