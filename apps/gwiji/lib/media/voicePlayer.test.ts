@@ -21,6 +21,10 @@ describe('VoicePlayer', () => {
     expect(getPlayback()).toEqual({ uri: 'second', status: 'playing', positionSec: 0 });
   });
 
+  it('leaves the iOS audio session active for a recording or call that follows', () => {
+    expect(createAudioPlayer.mock.lastCall[1]).toMatchObject({ keepAudioSessionActive: true });
+  });
+
   it('cycles through 1.5x, 2x and 1x', () => {
     for (let count = 0; count < 3; count++) voicePlayer.selectNextRate();
 

@@ -57,7 +57,11 @@ export class VoicePlayer {
     if (this.player && playback?.uri === uri && playback.status !== 'failed') return this.player;
 
     this.stopPlayback();
-    const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
+    // By default iOS deactivates the audio session 100 ms after a pause, which stops a recording or call begun since.
+    const player = createAudioPlayer(
+      { uri },
+      { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true },
+    );
     player.shouldCorrectPitch = true;
     player.addListener(
       'playbackStatusUpdate',
