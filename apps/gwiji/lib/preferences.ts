@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ThemeName } from '../constants/theme';
 import { logFailure } from './errors';
 
-const STORAGE_KEY = 'gwiji.preferences';
+const PREFERENCES_KEY = 'gwiji.preferences';
 
 export interface Preferences {
   themeName: ThemeName;
@@ -25,12 +25,14 @@ export function createPreferenceStore(): PreferenceStore {
     lastUserId: null,
   }));
   store.subscribe((preferences) => {
-    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(preferences)).catch(logFailure('Saving preferences'));
+    AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences)).catch(
+      logFailure('Saving preferences'),
+    );
   });
   return store;
 }
 
 export async function loadPreferences(store: PreferenceStore): Promise<void> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  const json = await AsyncStorage.getItem(PREFERENCES_KEY);
   if (json) store.setState(JSON.parse(json) as Partial<Preferences>);
 }

@@ -4,7 +4,7 @@ import { FONT_FAMILIES, GUTTER, MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useColors } from '../../hooks/common/useTheme';
 import { ThemedText } from '../common/ThemedText';
 
-const PLACEHOLDER = '0';
+const AMOUNT_PLACEHOLDER = '0';
 const MAX_FONT_SCALE = 1.3;
 
 /** The length of `999,999`. */
@@ -29,7 +29,7 @@ export function AmountInput({ text, onChangeText }: { text: string; onChangeText
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[textStyle, styles.sizingText]}
         >
-          {text || PLACEHOLDER}
+          {text || AMOUNT_PLACEHOLDER}
         </ThemedText>
         <TextInput
           aria-label={t('wallet.amounts.amount')}
@@ -37,7 +37,7 @@ export function AmountInput({ text, onChangeText }: { text: string; onChangeText
           onChangeText={onChangeText}
           autoFocus
           inputMode="numeric"
-          placeholder={PLACEHOLDER}
+          placeholder={AMOUNT_PLACEHOLDER}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accentText}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,7 +1,7 @@
 import { getDayKey, type Message, type MessageContent } from '@gwiji/domain';
 import type { OutboxEntry } from '../outbox/outboxEntries';
 
-export type DeliveryStatus = 'queued' | 'failed' | 'sent' | 'delivered' | 'read';
+export type MessageDeliveryStatus = 'queued' | 'failed' | 'sent' | 'delivered' | 'read';
 
 /** Each field is a primitive or an object that changes only with its message, so a row can be memoised. */
 export interface ChatRow {
@@ -10,7 +10,7 @@ export interface ChatRow {
   content: MessageContent;
   time: Date;
   /** Null for an incoming message. */
-  deliveryStatus: DeliveryStatus | null;
+  deliveryStatus: MessageDeliveryStatus | null;
   /** Null until the server has the message. */
   message: Message | null;
   /** Null once the server has the message. */
@@ -21,7 +21,7 @@ export interface ChatRow {
   isFirstOfSender: boolean;
 }
 
-function getDeliveryStatus({ readAt, deliveredAt }: Message): DeliveryStatus {
+function getDeliveryStatus({ readAt, deliveredAt }: Message): MessageDeliveryStatus {
   if (readAt) return 'read';
   return deliveredAt ? 'delivered' : 'sent';
 }

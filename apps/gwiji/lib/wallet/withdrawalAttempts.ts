@@ -11,7 +11,7 @@ import { callFunction } from '../api/callables';
 import { logFailure } from '../errors';
 import type { Session } from '../session';
 
-const STORAGE_KEY = 'withdrawalAttempt';
+const ATTEMPT_DRAFT_KEY = 'withdrawalAttempt';
 
 /** Longer than a function may run, so a request that has no row after this time will not create one. */
 const MAX_IN_FLIGHT_MS = 2 * MINUTE_MS;
@@ -36,12 +36,12 @@ export interface WithdrawalAttempt extends WithdrawalOrder {
 }
 
 export function loadWithdrawalAttempt({ drafts }: Session): Promise<WithdrawalAttempt | null> {
-  return drafts.getValue<WithdrawalAttempt>(STORAGE_KEY);
+  return drafts.getValue<WithdrawalAttempt>(ATTEMPT_DRAFT_KEY);
 }
 
 /** Never rejects, so a storage failure cannot present a paid withdrawal as failed. */
 export function deleteWithdrawalAttempt({ drafts }: Session): Promise<void> {
-  return drafts.deleteValue(STORAGE_KEY).catch(logFailure('Deleting the withdrawal attempt'));
+  return drafts.deleteValue(ATTEMPT_DRAFT_KEY).catch(logFailure('Deleting the withdrawal attempt'));
 }
 
 export function mayBeInFlight({ lastSentAt }: WithdrawalAttempt, now: Date): boolean {
@@ -54,7 +54,7 @@ export async function sendWithdrawal(
   { requestId, amounts, method }: WithdrawalOrder,
 ): Promise<string> {
   const attempt: WithdrawalAttempt = { requestId, amounts, method, lastSentAt: new Date() };
-  await session.drafts.setValue(STORAGE_KEY, attempt);
+  await session.drafts.setValue(ATTEMPT_DRAFT_KEY, attempt);
   try {
     const { withdrawalId } = await callFunction(session.firebase, 'requestWithdrawal', {
       requestId,

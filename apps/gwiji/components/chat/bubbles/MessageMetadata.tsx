@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../../constants/theme';
-import type { ChatRow, DeliveryStatus } from '../../../lib/chat/chatRows';
+import type { ChatRow, MessageDeliveryStatus } from '../../../lib/chat/chatRows';
 import { formatClockTime } from '../../../lib/dates';
 import { ThemedIcon, type IconName } from '../../common/ThemedIcon';
 import { ThemedText } from '../../common/ThemedText';
 import type { ChatOptions } from '../chatOptions';
 
-const DELIVERY_ICONS: Record<DeliveryStatus, { name: IconName; color: ColorName }> = {
+const DELIVERY_ICONS: Record<MessageDeliveryStatus, { name: IconName; color: ColorName }> = {
   queued: { name: 'clock-outline', color: 'textSecondary' },
   failed: { name: 'alert-circle', color: 'danger' },
   sent: { name: 'check', color: 'textSecondary' },
