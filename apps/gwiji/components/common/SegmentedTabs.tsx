@@ -50,6 +50,7 @@ export function SegmentedTabs<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   container: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: 4,
     borderRadius: RADIUS.button,
     borderWidth: 1,
