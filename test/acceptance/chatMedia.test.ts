@@ -1,23 +1,13 @@
 import { BYTES_PER_MEGABYTE, MAX_CLIP_BYTES } from '@gwiji/domain';
 import { screen } from '@testing-library/react-native';
-import {
-  createAudioPlayer,
-  getRecordingPermissionsAsync,
-  requestRecordingPermissionsAsync,
-} from 'expo-audio';
-import {
-  getMediaLibraryPermissionsAsync,
-  getPendingResultAsync,
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
+import { createAudioPlayer } from 'expo-audio';
+import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { useVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
 import { readFile } from 'node:fs/promises';
 import { runAction } from '../../dev/simulator/client';
 import { stallTransfer } from '../fakes/fileTransfer';
-import { audioRecorder, CLIP_ASSET } from '../jest/mediaModules';
+import { audioRecorder, CLIP_ASSET, deniedPermissions } from '../jest/mediaModules';
 import { enterText, layOutChat, openThread, pressButton, pressTab } from './support/interactions';
 import { attachToMessage, launchInThread, waitForMessages } from './support/threads';
 
@@ -250,28 +240,17 @@ describe('the composer', () => {
   });
 
   it.each([
-    [
-      'Allow the microphone',
-      [requestRecordingPermissionsAsync, getRecordingPermissionsAsync],
-      () => pressButton('Record a voice note'),
-    ],
-    [
-      'Allow your photos',
-      [requestMediaLibraryPermissionsAsync, getMediaLibraryPermissionsAsync],
-      () => attachToMessage('Choose a photo'),
-    ],
-  ])(
-    'says "%s" and links to the system settings after a denial',
-    async (title, permissionMocks, startFeature) => {
-      await launchInThread();
-      Linking.openSettings.mockClear();
-      for (const permissionMock of permissionMocks) permissionMock.mockResolvedValueOnce({ granted: false });
+    ['Allow the microphone', 'microphone', () => pressButton('Record a voice note')],
+    ['Allow your photos', 'photos', () => attachToMessage('Choose a photo')],
+  ])('says "%s" and links to the system settings after a denial', async (title, permission, startFeature) => {
+    await launchInThread();
+    Linking.openSettings.mockClear();
+    deniedPermissions.add(permission);
 
-      await startFeature();
-      await screen.findByText(title);
-      await pressButton('Open settings');
+    await startFeature();
+    await screen.findByText(title);
+    await pressButton('Open settings');
 
-      expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-    },
-  );
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,11 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  getCameraPermissionsAsync,
-  getPendingResultAsync,
-  launchCameraAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { runAction } from '../../dev/simulator/client';
+import { deniedPermissions } from '../jest/mediaModules';
 import { launchAsExpert } from './support/device';
 import { enterText, pressButton, pressControl, pressTab } from './support/interactions';
 
@@ -107,8 +103,7 @@ describe('profile editor', () => {
 
   it('links to the system settings when the camera is denied', async () => {
     await launchAsExpert({ status: 'draft' });
-    requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
-    getCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    deniedPermissions.add('camera');
 
     await pickFile('Profile photo', 'Take a photo');
 

@@ -46,6 +46,15 @@ const failRequest = () => Promise.reject(new TypeError('Network request failed')
 const getPayouts = () => runAction('getGatewayRecords', { expertId });
 
 describe('Withdraw', () => {
+  it('asks before Back discards the amount', async () => {
+    await openWithdraw();
+    await enterText('Amount', '5000');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+
   it('acceptance 10: blocks 25,000 from a balance of 20,000', async () => {
     await openWithdraw();
 

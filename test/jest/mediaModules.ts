@@ -15,7 +15,11 @@ const PDF_ASSET = {
   mimeType: 'application/pdf',
 };
 
-const createGrantedPermissionMock = () => jest.fn(async () => ({ granted: true }));
+/** A test adds `camera`, `microphone` or `photos` to deny it. */
+export const deniedPermissions = new Set();
+
+const createPermissionMock = (permission) =>
+  jest.fn(async () => ({ granted: !deniedPermissions.has(permission) }));
 const createPickerMock = () =>
   jest.fn(async ({ mediaTypes }) => ({ assets: [mediaTypes === 'videos' ? CLIP_ASSET : PHOTO_ASSET] }));
 
@@ -42,8 +46,8 @@ export const audioRecorder = {
 export const audioModule = {
   AudioQuality: { MEDIUM: 0x40 },
   IOSOutputFormat: { MPEG4AAC: 'aac ' },
-  getRecordingPermissionsAsync: createGrantedPermissionMock(),
-  requestRecordingPermissionsAsync: createGrantedPermissionMock(),
+  getRecordingPermissionsAsync: createPermissionMock('microphone'),
+  requestRecordingPermissionsAsync: createPermissionMock('microphone'),
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(createPlayerMock),
   useAudioRecorder: () => audioRecorder,
@@ -61,10 +65,10 @@ export const documentPickerModule = { getDocumentAsync: jest.fn(async () => ({ a
 export const imagePickerModule = {
   UIImagePickerControllerQualityType: { Medium: 1 },
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
-  getCameraPermissionsAsync: createGrantedPermissionMock(),
-  requestCameraPermissionsAsync: createGrantedPermissionMock(),
-  getMediaLibraryPermissionsAsync: createGrantedPermissionMock(),
-  requestMediaLibraryPermissionsAsync: createGrantedPermissionMock(),
+  getCameraPermissionsAsync: createPermissionMock('camera'),
+  requestCameraPermissionsAsync: createPermissionMock('camera'),
+  getMediaLibraryPermissionsAsync: createPermissionMock('photos'),
+  requestMediaLibraryPermissionsAsync: createPermissionMock('photos'),
   getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: createPickerMock(),
   launchImageLibraryAsync: createPickerMock(),

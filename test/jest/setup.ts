@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { deniedPermissions } from './mediaModules';
 
 for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
@@ -11,6 +12,7 @@ process.env.GIFTED_CHAT_NO_NOTICE = '1';
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+afterEach(() => deniedPermissions.clear());
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type InitialState, type Theme } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
-import { Portal } from 'react-native-paper';
+import { ModalLayerHost } from '../components/common/ModalLayer';
 import { THEME_COLORS, type ThemeName } from '../constants/theme';
 import { usePreference } from '../hooks/app/useRuntime';
 
@@ -20,7 +20,7 @@ function createNavigationTheme(themeName: ThemeName): Theme {
   };
 }
 
-/** Sheets render in the portal host here, so they cover the tab bar and can use the session and navigation. */
+/** Sheets render in the host here, so they cover the tab bar and can use the session and navigation. */
 export function ThemedNavigationContainer({
   initialState,
   children,
@@ -29,7 +29,7 @@ export function ThemedNavigationContainer({
   const theme = useMemo(() => createNavigationTheme(themeName), [themeName]);
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
-      <Portal.Host>{children}</Portal.Host>
+      <ModalLayerHost>{children}</ModalLayerHost>
     </NavigationContainer>
   );
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 /** Waits until the control is on screen and enabled, then presses it. */
 export async function pressControl(role, name) {
@@ -7,6 +8,10 @@ export async function pressControl(role, name) {
 
 export const pressButton = (name) => pressControl('button', name);
 export const pressTab = (name) => pressControl('tab', name);
+
+export function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
 
 export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -197,6 +197,7 @@ it('captures the longest names and the largest amounts', async () => {
   await captureScreen(app, 'withdraw-review-extreme');
   await app.dismissSheet();
   await app.goBack();
+  await app.pressButton(t('common.discard.confirm'));
   await app.pressTab(t('earnings.title'));
   await captureWithText(app, t('earnings.netEarnings'), 'earnings-extreme');
   await app

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useChangeBlock, type BlockChange } from '../../hooks/accounts/useBlocks';
-import { useIsOnline } from '../../hooks/app/useRuntime';
 import type { NamedStudent } from '../../lib/accounts/reportTarget';
 import type { SheetProps } from '../common/BottomSheet';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
@@ -12,7 +11,6 @@ interface BlockSheetProps extends SheetProps {
 
 export function BlockSheet({ student, change, onDismiss }: BlockSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const saving = useChangeBlock(student);
   return (
     <ConfirmationSheet
@@ -22,7 +20,7 @@ export function BlockSheet({ student, change, onDismiss }: BlockSheetProps) {
       isDestructive={change === 'block'}
       isRunning={saving.isRunning}
       error={saving.error}
-      disabledReason={isOnline ? null : t('common.needsConnection')}
+      requiresConnection
       onConfirm={async () => (await saving.runAction(change)) && onDismiss()}
       onDismiss={onDismiss}
     />

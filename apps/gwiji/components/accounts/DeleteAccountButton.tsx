@@ -1,7 +1,6 @@
 import { formatTzs } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/app/useRuntime';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
 import { ActionButton } from '../common/ActionButton';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
@@ -14,7 +13,6 @@ interface DeleteAccountButtonProps {
 
 export function DeleteAccountButton({ forfeitedTzs, deletion, onConfirm }: DeleteAccountButtonProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openConfirmation(): void {
@@ -43,7 +41,7 @@ export function DeleteAccountButton({ forfeitedTzs, deletion, onConfirm }: Delet
           isDestructive
           isRunning={deletion.isRunning}
           error={deletion.error}
-          disabledReason={isOnline ? null : t('common.needsConnection')}
+          requiresConnection
           onConfirm={onConfirm}
           // A running deletion cannot be cancelled, so its sheet stays open.
           onDismiss={() => setIsConfirming(deletion.isRunning)}

@@ -1,35 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLinkPartner, useUnlinkPartner } from '../../hooks/accounts/usePartnerLink';
-import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useExpert } from '../../hooks/app/useSession';
-import { BottomSheet, type SheetProps } from '../common/BottomSheet';
+import type { SheetProps } from '../common/BottomSheet';
 import { ConfirmationContent } from '../common/ConfirmationSheet';
+import { FormSheet } from '../common/FormSheet';
 import { SheetMenuRow } from '../common/SheetMenuRow';
 import { TextField } from '../common/TextField';
 import { TintedBanner } from '../common/TintedBanner';
 
-interface PartnerFormProps extends SheetProps {
-  disabledReason: string | null;
-}
-
-function LinkForm(props: PartnerFormProps) {
+function LinkForm({ onDirtyChange, onDismiss }: SheetProps & { onDirtyChange(isDirty: boolean): void }) {
   const { t } = useTranslation();
   const linking = useLinkPartner();
   const [partnerId, setPartnerId] = useState('');
 
   function changePartnerId(nextPartnerId: string): void {
     setPartnerId(nextPartnerId);
+    onDirtyChange(nextPartnerId !== '');
     linking.clearError();
   }
 
   return (
     <ConfirmationContent
-      {...props}
+      requiresConnection
       body={t('accounts.partner.body')}
       confirmLabel={t('accounts.partner.link')}
       isRunning={linking.isRunning}
-      onConfirm={async () => (await linking.runAction(partnerId)) && props.onDismiss()}
+      onConfirm={async () => (await linking.runAction(partnerId)) && onDismiss()}
+      onDismiss={onDismiss}
     >
       <TextField
         label={t('accounts.partner.label')}
@@ -43,18 +41,19 @@ function LinkForm(props: PartnerFormProps) {
   );
 }
 
-function UnlinkForm({ partnerId, ...props }: PartnerFormProps & { partnerId: string }) {
+function UnlinkForm({ partnerId, onDismiss }: SheetProps & { partnerId: string }) {
   const { t } = useTranslation();
   const unlinking = useUnlinkPartner();
   return (
     <ConfirmationContent
-      {...props}
+      requiresConnection
       body={t('accounts.partner.linkedBody')}
       confirmLabel={t('accounts.partner.unlink')}
       isDestructive
       isRunning={unlinking.isRunning}
       error={unlinking.error}
-      onConfirm={async () => (await unlinking.runAction()) && props.onDismiss()}
+      onConfirm={async () => (await unlinking.runAction()) && onDismiss()}
+      onDismiss={onDismiss}
     >
       <TintedBanner icon="link-variant" color="success" title={partnerId}>
         {t('accounts.partner.linked')}
@@ -67,11 +66,15 @@ function PartnerSheet({ onDismiss }: SheetProps) {
   const { t } = useTranslation();
   // The listener can report the change before the request returns, which would swap the open form.
   const [partnerId] = useState(useExpert().partnerId);
-  const formProps = { onDismiss, disabledReason: useIsOnline() ? null : t('common.needsConnection') };
+  const [isDirty, setIsDirty] = useState(false);
   return (
-    <BottomSheet title={t('accounts.partner.title')} onDismiss={onDismiss}>
-      {partnerId ? <UnlinkForm {...formProps} partnerId={partnerId} /> : <LinkForm {...formProps} />}
-    </BottomSheet>
+    <FormSheet isDirty={isDirty} title={t('accounts.partner.title')} onDismiss={onDismiss}>
+      {partnerId ? (
+        <UnlinkForm partnerId={partnerId} onDismiss={onDismiss} />
+      ) : (
+        <LinkForm onDirtyChange={setIsDirty} onDismiss={onDismiss} />
+      )}
+    </FormSheet>
   );
 }
 

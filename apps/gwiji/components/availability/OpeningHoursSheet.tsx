@@ -9,9 +9,10 @@ import { createThemedStyles } from '../../hooks/common/useTheme';
 import { formatMinuteOfDay } from '../../lib/dates';
 import { DISPLAYED_WEEKDAYS, OFFICE_HOURS, replaceOpeningHours } from '../../lib/profile/schedules';
 import { ActionButton } from '../common/ActionButton';
-import { BottomSheet, type SheetProps } from '../common/BottomSheet';
+import type { SheetProps } from '../common/BottomSheet';
 import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { ErrorMessage } from '../common/ErrorMessage';
+import { FormSheet } from '../common/FormSheet';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
@@ -34,7 +35,8 @@ export function OpeningHoursSheet({ slots, editedSlot, onChange, onDismiss }: Op
   const [themeName] = usePreference('themeName');
   const { formatWeekday } = useDateFormatter();
   const { weekday: initialWeekday, ...initialRange } = editedSlot ?? NEW_HOURS;
-  const [hours, setHours] = useState<OpeningHours>({ weekdays: [initialWeekday], ...initialRange });
+  const [initialHours] = useState<OpeningHours>({ weekdays: [initialWeekday], ...initialRange });
+  const [hours, setHours] = useState(initialHours);
   const [pickedField, setPickedField] = useState<TimeField | null>(null);
   const result = editedSlot ? replaceOpeningHours(slots, editedSlot, hours) : addOpeningHours(slots, hours);
 
@@ -61,7 +63,8 @@ export function OpeningHoursSheet({ slots, editedSlot, onChange, onDismiss }: Op
   }
 
   return (
-    <BottomSheet
+    <FormSheet
+      isDirty={hours !== initialHours}
       title={editedSlot ? t('availability.editHours') : t('availability.addHours')}
       onDismiss={onDismiss}
     >
@@ -124,7 +127,7 @@ export function OpeningHoursSheet({ slots, editedSlot, onChange, onDismiss }: Op
           }
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

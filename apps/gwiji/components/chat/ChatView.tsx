@@ -1,9 +1,9 @@
 import type { Message } from '@gwiji/domain';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSession } from '../../hooks/app/useSession';
+import { useIsScreenVisible } from '../../hooks/common/useModalLayers';
 import type { ChatRow } from '../../lib/chat/chatRows';
 import type { ChatOptions } from './chatOptions';
 import { MessageActionSheet, type MessageAction } from './MessageActionSheet';
@@ -21,7 +21,10 @@ interface ChatViewProps extends ChatOptions {
 export function ChatView({ footer, isReadOnly = false, getExtraActions, ...options }: ChatViewProps) {
   const { voicePlayer } = useSession();
   const [selectedRow, setSelectedRow] = useState<ChatRow | null>(null);
-  useFocusEffect(useCallback(() => () => voicePlayer.stopPlayback(), [voicePlayer]));
+  const isScreenVisible = useIsScreenVisible();
+  useEffect(() => {
+    if (isScreenVisible) return () => voicePlayer.stopPlayback();
+  }, [isScreenVisible, voicePlayer]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
@@ -6,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Zoom from 'react-native-zoom-reanimated';
+import { useIsScreenVisible } from '../../hooks/common/useModalLayers';
 import { StateMessage } from '../common/StateMessage';
 
 const MAX_ZOOM_SCALE = 6;
@@ -39,13 +39,13 @@ export function ClipPlayer({ uri }: { uri: string }) {
   const { t } = useTranslation();
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const isFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
 
   // An incoming call covers the screen without unmounting it.
   useEffect(() => {
-    if (isFocused) player.play();
+    if (isScreenVisible) player.play();
     else player.pause();
-  }, [isFocused, player]);
+  }, [isScreenVisible, player]);
 
   if (status === 'error') {
     return (

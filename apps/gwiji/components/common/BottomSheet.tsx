@@ -1,14 +1,15 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER, RADIUS } from '../../constants/theme';
 import { useBackButton } from '../../hooks/common/useBackButton';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { IconAction } from './IconAction';
+import { ModalLayer } from './ModalLayer';
 import { ThemedText } from './ThemedText';
 
 // Reanimated skips entering animations under the system's reduce-motion setting.
@@ -30,11 +31,20 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  useBackButton(true, onDismiss);
-  useEffect(() => void Keyboard.dismiss(), []);
+  const scrollViewRef = useRef<ScrollView>(null);
+  // A tapped notification can open another screen while the sheet is open.
+  const isFocused = useIsFocused();
+  useBackButton(isFocused, onDismiss);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    // The keyboard shortens the sheet, whose input and actions are at its end.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
 
   return (
-    <Portal>
+    <ModalLayer isVisible={isFocused}>
       <Animated.View
         entering={FadeIn.duration(ENTER_DURATION_MS)}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
@@ -50,6 +60,7 @@ export function BottomSheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onDismiss}
           entering={FadeInDown.duration(ENTER_DURATION_MS)}
           style={[styles.sheet, { paddingBottom: bottom }]}
         >
@@ -59,12 +70,16 @@ export function BottomSheet({
             </ThemedText>
             <IconAction icon="close" label={t('common.dismiss')} onPress={onDismiss} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalLayer>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/app/useRuntime';
 import { ActionButton } from './ActionButton';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { ErrorMessage, type DisplayedError } from './ErrorMessage';
@@ -17,6 +18,8 @@ interface ConfirmationProps extends SheetProps, PropsWithChildren {
   error?: DisplayedError;
   /** Disables the confirm button and says why. */
   disabledReason?: string | null;
+  /** Disables the confirm button while the phone is offline. */
+  requiresConnection?: boolean;
 }
 
 export function ConfirmationContent({
@@ -28,17 +31,20 @@ export function ConfirmationContent({
   isRunning,
   error,
   disabledReason,
+  requiresConnection,
   onDismiss,
   children,
 }: ConfirmationProps) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const blockerText = requiresConnection && !isOnline ? t('common.needsConnection') : disabledReason;
   return (
     <>
       <ThemedText color="textSecondary">{body}</ThemedText>
       {children}
-      {disabledReason ? (
+      {blockerText ? (
         <TintedBanner icon="information-outline" color="textSecondary">
-          {disabledReason}
+          {blockerText}
         </TintedBanner>
       ) : null}
       <ErrorMessage error={error} />
@@ -47,7 +53,7 @@ export function ConfirmationContent({
         label={confirmLabel}
         onPress={onConfirm}
         isLoading={isRunning}
-        isDisabled={Boolean(disabledReason)}
+        isDisabled={Boolean(blockerText)}
       />
       <ActionButton variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
     </>

@@ -1,11 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmationSheet } from './ConfirmationSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before a screen with edits is left, and leaves the screen once they are saved. */
-export function UnsavedChangesGuard({ isDirty, isSaved }: { isDirty: boolean; isSaved: boolean }) {
-  const { t } = useTranslation();
+export function UnsavedChangesGuard({ isDirty, isSaved = false }: { isDirty: boolean; isSaved?: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -16,13 +14,8 @@ export function UnsavedChangesGuard({ isDirty, isSaved }: { isDirty: boolean; is
 
   if (!blockedAction) return null;
   return (
-    <ConfirmationSheet
-      title={t('common.discard.title')}
-      body={t('common.discard.body')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onDismiss={() => setBlockedAction(null)}
     />
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../common/ActionButton';
-import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { DiscardSheet } from '../common/DiscardSheet';
 
 export function DiscardEditsButton({ onDiscard }: { onDiscard(): void }) {
   const { t } = useTranslation();
@@ -14,17 +14,7 @@ export function DiscardEditsButton({ onDiscard }: { onDiscard(): void }) {
         label={t('profile.discardEdits')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <ConfirmationSheet
-          title={t('common.discard.title')}
-          body={t('common.discard.body')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
-          onConfirm={onDiscard}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DiscardSheet onDiscard={onDiscard} onDismiss={() => setIsConfirming(false)} />}
     </>
   );
 }

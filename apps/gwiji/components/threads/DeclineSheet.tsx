@@ -2,24 +2,30 @@ import { formatTzs, type Thread } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeclineQuestion, useFinishBlocker } from '../../hooks/threads/useThreadActions';
-import { BottomSheet, type SheetProps } from '../common/BottomSheet';
+import type { SheetProps } from '../common/BottomSheet';
 import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { ConfirmationContent } from '../common/ConfirmationSheet';
+import { FormSheet } from '../common/FormSheet';
 import { TextField } from '../common/TextField';
 
 const SUGGESTED_REASONS = ['outsideField', 'noTime', 'unclear'] as const;
 
 type DeclineSheetProps = SheetProps & { thread: Thread };
 
-function DeclineForm({ thread, onDismiss }: DeclineSheetProps) {
+function DeclineForm({
+  thread,
+  onDirtyChange,
+  onDismiss,
+}: DeclineSheetProps & { onDirtyChange(isDirty: boolean): void }) {
   const { t } = useTranslation();
   const decline = useDeclineQuestion(thread.id);
   const blocker = useFinishBlocker(thread.id);
   const [reason, setReason] = useState('');
-  const suggestions = SUGGESTED_REASONS.map((name) => t(`threads.decline.reasons.${name}`));
+  const suggestions: string[] = SUGGESTED_REASONS.map((name) => t(`threads.decline.reasons.${name}`));
 
   function changeReason(nextReason: string): void {
     setReason(nextReason);
+    onDirtyChange(nextReason !== '' && !suggestions.includes(nextReason));
     decline.clearError();
   }
 
@@ -61,9 +67,10 @@ function DeclineForm({ thread, onDismiss }: DeclineSheetProps) {
 
 export function DeclineSheet({ thread, onDismiss }: DeclineSheetProps) {
   const { t } = useTranslation();
+  const [isDirty, setIsDirty] = useState(false);
   return (
-    <BottomSheet title={t('threads.decline.title')} onDismiss={onDismiss}>
-      <DeclineForm thread={thread} onDismiss={onDismiss} />
-    </BottomSheet>
+    <FormSheet isDirty={isDirty} title={t('threads.decline.title')} onDismiss={onDismiss}>
+      <DeclineForm thread={thread} onDirtyChange={setIsDirty} onDismiss={onDismiss} />
+    </FormSheet>
   );
 }

@@ -1,28 +1,40 @@
 import { payoutLabelSchema, type PayoutMethod } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/app/useRuntime';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
 import { usePayoutMethodActions } from '../../hooks/wallet/usePayoutMethods';
 import { formatDestination } from '../../lib/wallet/descriptions';
 import { ActionButton } from '../common/ActionButton';
-import { BottomSheet, type SheetProps } from '../common/BottomSheet';
+import type { SheetProps } from '../common/BottomSheet';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { FormSheet } from '../common/FormSheet';
 import { OnlineActionButton } from '../common/OnlineActionButton';
 import { TextField } from '../common/TextField';
 import { ThemedText } from '../common/ThemedText';
 
-function LabelEditor({ savedLabel, renaming }: { savedLabel: string; renaming: AsyncAction<[string]> }) {
+interface LabelEditorProps {
+  savedLabel: string;
+  renaming: AsyncAction<[string]>;
+  onDirtyChange(isDirty: boolean): void;
+}
+
+function LabelEditor({ savedLabel, renaming, onDirtyChange }: LabelEditorProps) {
   const { t } = useTranslation();
   const [label, setLabel] = useState(savedLabel);
   const errorCode = payoutLabelSchema.safeParse(label).error?.issues[0]?.message;
+
+  function changeLabel(nextLabel: string): void {
+    setLabel(nextLabel);
+    onDirtyChange(nextLabel !== savedLabel);
+  }
+
   return (
     <>
       <TextField
         label={t('wallet.methods.label')}
         placeholder={t('wallet.methods.labelPlaceholder')}
         value={label}
-        onChangeText={setLabel}
+        onChangeText={changeLabel}
         error={errorCode}
       />
       <OnlineActionButton
@@ -37,9 +49,9 @@ function LabelEditor({ savedLabel, renaming }: { savedLabel: string; renaming: A
 
 export function PayoutMethodSheet({ method, onDismiss }: SheetProps & { method: PayoutMethod }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { renaming, deleting } = usePayoutMethodActions(method.id, onDismiss);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isDirty, setIsDirty] = useState(false);
   const destination = formatDestination(method, t);
 
   if (isConfirmingDeletion) {
@@ -51,22 +63,22 @@ export function PayoutMethodSheet({ method, onDismiss }: SheetProps & { method: 
         isDestructive
         isRunning={deleting.isRunning}
         error={deleting.error}
-        disabledReason={isOnline ? null : t('common.needsConnection')}
+        requiresConnection
         onConfirm={deleting.runAction}
         onDismiss={onDismiss}
       />
     );
   }
   return (
-    <BottomSheet title={destination} onDismiss={onDismiss}>
+    <FormSheet isDirty={isDirty} title={destination} onDismiss={onDismiss}>
       <ThemedText color="textSecondary">{method.holderName}</ThemedText>
-      <LabelEditor savedLabel={method.label} renaming={renaming} />
+      <LabelEditor savedLabel={method.label} renaming={renaming} onDirtyChange={setIsDirty} />
       <ActionButton
         variant="secondary"
         icon="trash-can-outline"
         label={t('wallet.methods.delete')}
         onPress={() => setIsConfirmingDeletion(true)}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

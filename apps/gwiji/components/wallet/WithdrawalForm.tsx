@@ -2,7 +2,6 @@ import { formatTzs, type PayoutMethod, type WithdrawalFeeBand } from '@gwiji/dom
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/app/useRuntime';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
 import { useWithdrawalAmount } from '../../hooks/wallet/useWithdrawalAmount';
 import type { WithdrawalOrder } from '../../lib/wallet/withdrawalAttempts';
@@ -10,6 +9,7 @@ import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { OnlineActionButton } from '../common/OnlineActionButton';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeading } from '../common/SectionHeading';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { AmountEntry } from './AmountEntry';
 import { PayoutMethodPicker } from './PayoutMethodPicker';
 import { RefundableNotice } from './RefundableNotice';
@@ -34,7 +34,6 @@ export function WithdrawalForm({
   sending,
 }: WithdrawalFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const amount = useWithdrawalAmount(availableTzs, feeBands);
   // A copy, so exactly what was reviewed is sent although the fee or the balance changes meanwhile.
   const [reviewedOrder, setReviewedOrder] = useState<WithdrawalOrder | null>(null);
@@ -76,7 +75,7 @@ export function WithdrawalForm({
           title={t('wallet.withdraw.reviewTitle')}
           body={t('wallet.withdraw.reviewBody')}
           confirmLabel={t('wallet.withdraw.confirm', { amount: formatTzs(reviewedOrder.amounts.netTzs) })}
-          disabledReason={isOnline ? null : t('common.needsConnection')}
+          requiresConnection
           isRunning={sending.isRunning}
           onConfirm={() => sending.runAction(reviewedOrder)}
           onDismiss={closeReview}
@@ -84,6 +83,7 @@ export function WithdrawalForm({
           <WithdrawalSummary order={reviewedOrder} />
         </ConfirmationSheet>
       )}
+      <UnsavedChangesGuard isDirty={amount.text !== '' && !sending.isRunning} />
     </ScrollContent>
   );
 }

@@ -1,5 +1,4 @@
 import type { ChatPath, Message } from '@gwiji/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { getMessagesSource, saveReadCursor } from '../../lib/api/messages';
 import { buildChatRows } from '../../lib/chat/chatRows';
@@ -7,6 +6,7 @@ import { logFailure } from '../../lib/errors';
 import { useSession } from '../app/useSession';
 import { useIsAppActive } from '../common/useIsAppActive';
 import { useLiveList } from '../common/useLiveList';
+import { useIsScreenVisible } from '../common/useModalLayers';
 import { useOutboxEntries } from './useOutboxEntries';
 
 /**
@@ -15,17 +15,17 @@ import { useOutboxEntries } from './useOutboxEntries';
  */
 function useReadCursor(chatPath: ChatPath, messages: Message[] | null): void {
   const { firebase, expertId } = useSession();
-  const isFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
   const isAppActive = useIsAppActive();
   const newestIncoming = messages?.find(({ senderId }) => senderId !== expertId);
   const unreadPositionMs = newestIncoming && !newestIncoming.readAt ? newestIncoming.sentAt.getTime() : null;
 
   useEffect(() => {
-    if (unreadPositionMs === null || !isFocused || !isAppActive) return;
+    if (unreadPositionMs === null || !isScreenVisible || !isAppActive) return;
     saveReadCursor(firebase, chatPath, expertId, { readUpTo: new Date(unreadPositionMs) }).catch(
       logFailure('Saving the read cursor'),
     );
-  }, [chatPath, expertId, firebase, isAppActive, isFocused, unreadPositionMs]);
+  }, [chatPath, expertId, firebase, isAppActive, isScreenVisible, unreadPositionMs]);
 }
 
 export function useChatRows(chatPath: ChatPath) {

@@ -1,11 +1,11 @@
 import { MAX_VOICE_SECONDS, SECOND_MS, type ChatPath } from '@gwiji/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { attachMedia } from '../../lib/chat/draftActions';
 import { convertToWaveformDigit, VOICE_RECORDING_OPTIONS } from '../../lib/media/voiceRecording';
 import { useSession } from '../app/useSession';
 import { useIsAppActive } from '../common/useIsAppActive';
+import { useIsScreenVisible } from '../common/useModalLayers';
 
 const METER_INTERVAL_MS = 100;
 
@@ -32,13 +32,13 @@ export function useVoiceRecorder(
 ) {
   const session = useSession();
   const { voiceRecorder, voicePlayer } = session;
-  const isFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
   const isAppActive = useIsAppActive();
   const isMountedRef = useRef(false);
   const [recording, setRecording] = useState<Recording | null>(null);
   const isRecording = recording !== null;
   const mustFinish =
-    isRecording && (recording.durationSec >= MAX_VOICE_SECONDS || !isFocused || !isAppActive);
+    isRecording && (recording.durationSec >= MAX_VOICE_SECONDS || !isScreenVisible || !isAppActive);
 
   async function startRecording(): Promise<void> {
     voicePlayer.stopPlayback();

@@ -47,7 +47,7 @@ export function ReportScreen({ navigation, route: { params: target } }: ScreenPr
           </FormProvider>
         </ScrollContent>
       )}
-      <UnsavedChangesGuard isDirty={hasDetails && !isSent} isSaved={false} />
+      <UnsavedChangesGuard isDirty={hasDetails && !isSent} />
     </ScreenFrame>
   );
 }

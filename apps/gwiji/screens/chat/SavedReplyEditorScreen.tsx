@@ -8,13 +8,11 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { TextField } from '../../components/common/TextField';
 import { BackBar } from '../../components/common/TitleBar';
 import { UnsavedChangesGuard } from '../../components/common/UnsavedChangesGuard';
-import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useSavedReplyEditor } from '../../hooks/chat/useSavedReplies';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SavedReplyEditorScreen({ route: { params } }: ScreenProps<'SavedReplyEditor'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { body, setBody, isDirty, isFinished, saving, deletion } = useSavedReplyEditor(params);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -48,7 +46,7 @@ export function SavedReplyEditorScreen({ route: { params } }: ScreenProps<'Saved
           isDestructive
           isRunning={deletion.isRunning}
           error={deletion.error}
-          disabledReason={isOnline ? null : t('common.needsConnection')}
+          requiresConnection
           onConfirm={deletion.runAction}
           onDismiss={() => setIsConfirmingDeletion(false)}
         />

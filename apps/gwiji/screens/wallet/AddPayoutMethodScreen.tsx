@@ -56,7 +56,7 @@ export function AddPayoutMethodScreen({ route, navigation }: ScreenProps<'AddPay
               <PayoutMethodFields key={kind} kind={kind} onChangeAccountNumber={changeAccountNumber} />
             </FormProvider>
           </ScrollContent>
-          <UnsavedChangesGuard isDirty={isDirty} isSaved={false} />
+          <UnsavedChangesGuard isDirty={isDirty} />
         </>
       )}
     </ScreenFrame>
