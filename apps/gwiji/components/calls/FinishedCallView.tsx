@@ -1,5 +1,6 @@
 import { isCallFinished } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useCall } from '../../hooks/calls/useCalls';
 import { useBackButton } from '../../hooks/common/useBackButton';
 import { CallSummary } from './CallSummary';
@@ -8,6 +9,8 @@ export function FinishedCallView({ callId, onClose }: { callId: string; onClose(
   const navigation = useNavigation();
   const { document: call, ...loadState } = useCall(callId);
   useBackButton(true, onClose);
+  // A tapped notification opens its screen below this view.
+  useEffect(() => navigation.addListener('state', onClose), [navigation, onClose]);
 
   function openThread(threadId: string): void {
     onClose();
