@@ -9,7 +9,7 @@ import { getCall } from '../calls/calls';
 import { getMessageCollection } from '../chat/messages';
 import { getMembership } from '../groups/memberships';
 import { getDataOrThrow } from '../runtime/collections';
-import { calculateSha256 } from '../runtime/digests';
+import { deriveDocumentId } from '../runtime/digests';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getThread } from '../threads/threads';
@@ -51,7 +51,7 @@ export function createReport(
   request: CreateReportRequest,
 ): Promise<void> {
   const { requestId, studentId, source, sourceId, category, details } = request;
-  const id = calculateSha256(`${expertId}/${requestId}`).slice(0, 24);
+  const id = deriveDocumentId(expertId, requestId);
 
   return runTransaction(services, async (context) => {
     const participants = await getParticipants(context, request);

@@ -27,6 +27,13 @@ export async function executeTransfer(services: ServerServices, transfer: Paymen
   await applyTransferResult(services, transfer.id, await sendToGateway(services.paymentsGateway, transfer));
 }
 
+export async function executeTransfers(
+  services: ServerServices,
+  transfers: PaymentTransfer[],
+): Promise<void> {
+  await Promise.all(transfers.map((transfer) => executeTransfer(services, transfer)));
+}
+
 /**
  * Applies the result that a callback reports. A delayed `failed` may have been superseded, and nothing polls a
  * failed transfer, so the gateway is asked before that result is accepted.

@@ -4,6 +4,11 @@ export function calculateSha256(text: string): string {
   return createHash('sha256').update(text).digest('hex');
 }
 
+/** Returns the same id for each repetition of `key`, and another id for another owner's equal `key`. */
+export function deriveDocumentId(ownerId: string, key: string): string {
+  return calculateSha256(`${ownerId}/${key}`).slice(0, 24);
+}
+
 export function calculateHmac(secret: string, text: string): string {
   return createHmac('sha256', secret).update(text).digest('hex');
 }

@@ -1,18 +1,14 @@
-import { DomainError, getDayKey, MAX_DESTINATION_LOOKUPS_PER_DAY } from '@gwiji/domain';
+import { DomainError, MAX_DESTINATION_LOOKUPS_PER_DAY } from '@gwiji/domain';
 import { getExpert } from '../profiles/experts';
-import { defineCollection } from '../runtime/collections';
+import { reserveDailyUse, type DailyLimit } from '../runtime/dailyLimits';
 import { runTransaction } from '../runtime/transaction';
 import type { DestinationRequest } from '../services/paymentsGateway';
 import type { ServerServices } from '../services/serverServices';
 
-/** The number of lookups by the expert `id` on the East Africa day `dayKey`. */
-interface LookupCount {
-  id: string;
-  dayKey: string;
-  count: number;
-}
-
-const getLookupCountCollection = defineCollection<LookupCount>('destinationLookups');
+const LOOKUP_LIMIT: DailyLimit = {
+  collectionPath: 'destinationLookups',
+  maxCount: MAX_DESTINATION_LOOKUPS_PER_DAY,
+};
 
 function reserveLookup(services: ServerServices, expertId: string): Promise<void> {
   return runTransaction(services, async (context) => {
@@ -20,17 +16,12 @@ function reserveLookup(services: ServerServices, expertId: string): Promise<void
       throw new DomainError('payoutNeedsVerification', `Expert ${expertId} has never been verified.`);
     }
 
-    const reference = getLookupCountCollection(context.firestore).doc(expertId);
-    const storedCount = (await context.transaction.get(reference)).data();
-    const dayKey = getDayKey(context.now);
-    const count = storedCount?.dayKey === dayKey ? storedCount.count : 0;
-    if (count >= MAX_DESTINATION_LOOKUPS_PER_DAY) {
+    if (!(await reserveDailyUse(context, LOOKUP_LIMIT, expertId))) {
       throw new DomainError(
         'tooManyDestinationLookups',
-        `Expert ${expertId} made ${count} lookups on ${dayKey}.`,
+        `Expert ${expertId} made ${LOOKUP_LIMIT.maxCount} lookups today.`,
       );
     }
-    context.transaction.set(reference, { id: expertId, dayKey, count: count + 1 });
   });
 }
 

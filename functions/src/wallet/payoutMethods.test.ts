@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createSubmittedExpert, createVerifiedExpert } from '../../../test/support/experts';
 import { createTestServices, listDocuments } from '../../../test/support/testServices';
 import { createPayoutMethod } from '../../../test/support/wallet';
+import { deleteAccount } from '../accounts/deleteAccount';
 import { deletePayoutMethod, renamePayoutMethod } from './payoutMethods';
 
 let services;
@@ -62,6 +63,17 @@ describe('savePayoutMethod', () => {
     ['+255754123503', 'destinationLookupFailed'],
   ])('refuses %s with %s', async (accountNumber, errorCode) => {
     await expect(saveAccount({ accountNumber })).rejects.toMatchObject({ errorCode });
+  });
+
+  it('stores nothing for an account that is deleted during the lookup', async () => {
+    vi.spyOn(services.paymentsGateway, 'registerDestination').mockImplementationOnce(async () => {
+      await deleteAccount(services, expertId, { expectedForfeitedTzs: 0 });
+      return { state: 'registered', token: 'token', holderName: 'AMINA MWAKYUSA' };
+    });
+
+    await expect(saveAccount()).rejects.toMatchObject({ errorCode: 'notFound' });
+
+    expect(await listMethods()).toEqual([]);
   });
 
   it('refuses an expert who was never verified', async () => {

@@ -6,7 +6,8 @@ import {
   type SavePayoutMethodRequest,
   type SavePayoutMethodResponse,
 } from '@gwiji/domain';
-import { calculateSha256 } from '../runtime/digests';
+import { getExpert } from '../profiles/experts';
+import { deriveDocumentId } from '../runtime/digests';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { lookUpDestination } from './destinationLookups';
@@ -20,6 +21,8 @@ async function storePayoutMethod(
 ): Promise<{ isNew: boolean }> {
   const { firestore, transaction, now } = context;
   const { id, expertId, holderName, label } = method;
+  // The account may have been deleted during the lookup.
+  await getExpert(context, expertId);
   const methodCollection = getPayoutMethodCollection(firestore);
   const { docs } = await transaction.get(methodCollection.where('expertId', '==', expertId));
 
@@ -48,7 +51,7 @@ export async function savePayoutMethod(
   const { kind, network, accountNumber, label } = request;
   const { token, holderName } = await lookUpDestination(services, { expertId, kind, network, accountNumber });
 
-  const id = calculateSha256(`${expertId}/${token}`).slice(0, 24);
+  const id = deriveDocumentId(expertId, token);
   const destination = {
     kind,
     network,
