@@ -1,6 +1,7 @@
 import { getGroupPath, getMembershipId, type Group, type Message } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useMessageReportActions } from '../../hooks/accounts/useMessageReportActions';
 import { ChatView } from '../chat/ChatView';
 import { Composer } from '../chat/Composer';
@@ -58,7 +59,7 @@ export function ChatTab({ group }: { group: Group }) {
         footer={
           <>
             {group.isAnnouncementsOnly && (
-              <ThemedText variant="caption" color="textSecondary" align="center">
+              <ThemedText variant="caption" color="textSecondary" align="center" style={styles.modeLabel}>
                 {t('groups.chat.announcementsOnly')}
               </ThemedText>
             )}
@@ -81,3 +82,5 @@ export function ChatTab({ group }: { group: Group }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ modeLabel: { paddingBottom: 6 } });

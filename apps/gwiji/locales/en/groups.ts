@@ -35,7 +35,7 @@ export const groups = {
     descriptionExample: 'What do members get each month?',
     price: 'Monthly price',
     perMember: 'per member',
-    priceNotice: 'A new price applies to new members. Everyone else keeps the price they joined at.',
+    priceNotice: 'A new price is for new members. Current members keep their price.',
     cap: 'Member limit',
     capRange: 'From {{min}} to {{max}}. Join requests count too.',
     occupancy: 'Members and join requests now: {{seatCount}}',
