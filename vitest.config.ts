@@ -13,7 +13,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{packages,dev/launcher,functions/src/services,test/config}/**/*.test.ts'],
+          include: ['{packages,benchmarks,dev/launcher,functions/src/services,test/config}/**/*.test.ts'],
         },
       },
       // The remaining projects need a running backend.
