@@ -4,6 +4,9 @@ import type { FirebaseConnection } from '../../services/firebaseConnection';
 import { queryByExpert } from './experts';
 import { createDocumentSource, createPagedSource } from './sources';
 
+/** Both Inbox lists are read at every launch, so their pages are smaller than the default. */
+const INBOX_PAGE_SIZE = 10;
+
 /** Unanswered questions, most urgent first. */
 export function getWaitingThreadsSource(firebase: FirebaseConnection, expertId: string) {
   return createPagedSource<Thread>({
@@ -11,6 +14,7 @@ export function getWaitingThreadsSource(firebase: FirebaseConnection, expertId: 
     baseQuery: query(queryByExpert(firebase, 'threads', expertId), where('state', '==', 'awaitingReply')),
     orderField: 'replyDeadlineAt',
     direction: 'asc',
+    pageSize: INBOX_PAGE_SIZE,
   });
 }
 
@@ -20,6 +24,7 @@ export function getActiveThreadsSource(firebase: FirebaseConnection, expertId: s
     baseQuery: query(queryByExpert(firebase, 'threads', expertId), where('state', '==', 'active')),
     orderField: 'lastMessageAt',
     direction: 'desc',
+    pageSize: INBOX_PAGE_SIZE,
   });
 }
 
