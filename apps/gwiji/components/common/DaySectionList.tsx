@@ -25,6 +25,8 @@ export function DaySectionList<T>({ list, getTime, renderRow, emptyState, header
     <SectionList
       {...getPagedListProps(list, emptyState)}
       sections={groupIntoDaySections(list.items ?? [], getTime)}
+      // A row is about half as high as a card.
+      initialNumToRender={10}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spacing}

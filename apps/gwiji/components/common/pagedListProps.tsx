@@ -9,6 +9,8 @@ export function getPagedListProps(list: ListResult<unknown>, emptyState: StateMe
     onEndReached: list.hasMore ? list.loadMore : undefined,
     // In screen heights. The default of 2 would load the second page as soon as the list opens.
     onEndReachedThreshold: 0.3,
+    // Six cards fill a screen. The default of 10 would delay the first frame for rows that are out of view.
+    initialNumToRender: 6,
     ListEmptyComponent: list.items ? <StateMessage {...emptyState} /> : <LoadPlaceholder loadState={list} />,
     ListFooterComponent: <NextPageIndicator isLoading={list.isLoadingMore} />,
     contentContainerStyle: contentStyles.scrollable,

@@ -1,6 +1,7 @@
 import type { Expert } from '@gwiji/domain';
-import { createContext, useEffect, useState } from 'react';
+import { createContext, useEffect, useLayoutEffect, useState } from 'react';
 import { Session } from '../../lib/session';
+import { preloadInboxLists, preloadOtherTabLists } from '../../lib/storedLists';
 import { useRequiredContext } from '../common/useRequiredContext';
 import { useRuntime } from './useRuntime';
 
@@ -20,6 +21,9 @@ export function useExpert(): Expert {
 export function useStartedSession(expertId: string): Session {
   const runtime = useRuntime();
   const [session] = useState(() => new Session(runtime, expertId));
+  // SQLite answers in order. A layout effect asks before the child that loads the profile, and an effect after it.
+  useLayoutEffect(() => preloadInboxLists(session), [session]);
   useEffect(() => session.startSync(), [session]);
+  useEffect(() => preloadOtherTabLists(session), [session]);
   return session;
 }
