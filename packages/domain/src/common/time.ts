@@ -32,7 +32,10 @@ export function addCalendarMonths(instant: Date, monthCount: number): Date {
 
 /** Returns the East Africa calendar day of `instant` as `YYYY-MM-DD`. */
 export function getDayKey(instant: Date): string {
-  return toEastAfricaTime(instant).format('YYYY-MM-DD');
+  // Lists call this several times per row, and dayjs formatting is many times slower.
+  return addMilliseconds(instant, EAST_AFRICA_OFFSET_HOURS * HOUR_MS)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the East Africa calendar month of `instant` as `YYYY-MM`. */
