@@ -1,4 +1,4 @@
-import type { PurchaseResponse, StudentSummary } from '@gwiji/domain';
+import type { PurchaseResponse } from '@gwiji/domain';
 import { getDataOrThrow } from '../runtime/collections';
 import { calculateSha256 } from '../runtime/digests';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
@@ -22,10 +22,7 @@ export type Order<Kind extends PurchaseKind> = Pick<
 >;
 
 /** Runs every check that precedes a charge and throws a DomainError to refuse. It may write after its reads. */
-type CreateOrder<Kind extends PurchaseKind> = (
-  context: TransactionContext,
-  student: StudentSummary,
-) => Promise<Order<Kind>>;
+type CreateOrder<Kind extends PurchaseKind> = (context: TransactionContext) => Promise<Order<Kind>>;
 
 export function getPaymentId(studentId: string, requestId: string): string {
   return `pay_${calculateSha256(`${studentId}/${requestId}`).slice(0, 24)}`;
@@ -49,12 +46,16 @@ export async function executePurchase<Kind extends PurchaseKind>(
     const existingTransfer = (await context.transaction.get(reference)).data();
     if (existingTransfer) return existingTransfer;
 
-    const [student, { feeBasisPoints }] = await Promise.all([
+    const reads = [
       getStudentSummary(context, studentId),
       getPlatformConfig(context),
-    ]);
+      createOrder(context),
+    ] as const;
+    // A read that follows a rollback would open a new transaction and hold its locks until that expires.
+    await Promise.allSettled(reads);
+    const [student, { feeBasisPoints }, order] = await Promise.all(reads);
     return createTransfer<CreditTransfer>(context, {
-      ...(await createOrder(context, student)),
+      ...order,
       ...createInitialProgress(context.now),
       id: paymentId,
       operation: 'credit',
