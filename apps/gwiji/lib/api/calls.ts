@@ -5,7 +5,7 @@ import { queryByExpert } from './experts';
 import { createDocumentSource, createPagedSource } from './sources';
 
 /** The first page is read with Inbox, beside two pages of threads. */
-const UPCOMING_PAGE_SIZE = 8;
+const UPCOMING_PAGE_SIZE = 6;
 const RECENT_CALL_COUNT = 5;
 
 /** Scheduled, ringing and live calls, earliest first. */
