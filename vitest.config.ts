@@ -17,6 +17,7 @@ export default defineConfig({
         },
       },
       // The remaining projects need a running backend.
+      { extends: true, test: { name: 'indexes', include: ['test/indexes/*.test.ts'] } },
       { extends: true, test: { name: 'soak', include: ['test/soak/*.test.ts'], testTimeout: 3_600_000 } },
       {
         extends: true,

@@ -1,5 +1,5 @@
 import { chromium } from 'playwright-core';
-import { LOGO } from '../../apps/gwiji/constants/logo';
+import { LOGO_GEOMETRY } from '../../apps/gwiji/constants/logo';
 import { THEME_COLORS } from '../../apps/gwiji/constants/theme';
 import { runCommand } from '../launcher/command';
 import { resolveProjectPath } from '../launcher/paths';
@@ -25,13 +25,13 @@ void runCommand(async (command) => {
     const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });
     await page.setContent(`
       <body style="display: grid; place-items: center; height: 100vh; margin: 0; background: ${backgroundColor}">
-        <svg viewBox="${LOGO.viewBox}" width="${sizePx * logoScale}">
+        <svg viewBox="${LOGO_GEOMETRY.viewBox}" width="${sizePx * logoScale}">
           <mask id="letter">
             <rect width="100%" height="100%" fill="white" />
-            <path d="${LOGO.letterPath}" fill="none" stroke="black" stroke-width="${LOGO.letterStrokeWidth}"
+            <path d="${LOGO_GEOMETRY.letterPath}" fill="none" stroke="black" stroke-width="${LOGO_GEOMETRY.letterStrokeWidth}"
               stroke-linecap="round" stroke-linejoin="round" />
           </mask>
-          <path d="${LOGO.bubblePath}" fill="${logoColor}" mask="url(#letter)" />
+          <path d="${LOGO_GEOMETRY.bubblePath}" fill="${logoColor}" mask="url(#letter)" />
         </svg>
       </body>`);
     await page.screenshot({ path: resolveProjectPath('apps/gwiji/assets', fileName), omitBackground: true });

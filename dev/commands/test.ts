@@ -13,6 +13,8 @@ void runCommand(async (command) => {
 
   const runTool = execa({ preferLocal: true, stdio: 'inherit', cancelSignal: command.signal });
   await runTool`vitest run --project unit --project server`;
-  await runTool`jest`;
+  await runTool`jest --selectProjects android ios`;
+  await runTool`jest --selectProjects ios-acceptance --testNamePattern ${'acceptance \\d'}`;
   await runTool`vitest run --project browser`;
+  await runTool`vitest run --project indexes`;
 });

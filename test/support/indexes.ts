@@ -2,6 +2,12 @@ import { LOOPBACK_HOST } from '../../dev/environment';
 import { getStackPorts } from '../../dev/stackAddresses';
 import { indexes as declaredIndexes } from '../../firestore.indexes.json';
 
+/**
+ * Fields that queries compare only for equality. The emulator lists a sorted or ranged field last, so an
+ * index that ends in one of these belongs to an equality-only query, which needs no composite index.
+ */
+const EQUALITY_FIELD = /^(state|kind|type|operation|is[A-Z]\w+|\w+Id)$/;
+
 /** The order of the equality fields, which precede the last field, does not matter to Firestore. */
 function describeIndex(collectionGroup, fields) {
   const terms = fields.map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`);
@@ -27,7 +33,7 @@ export async function findMissingIndexes(projectId) {
       collectionGroup: index.name.split('/').at(-3),
       fields: index.fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
     }))
-    .filter(({ fields }) => fields.length > 1)
+    .filter(({ fields }) => fields.length > 1 && !EQUALITY_FIELD.test(fields.at(-1).fieldPath))
     .map(({ collectionGroup, fields }) => describeIndex(collectionGroup, fields))
     .filter((description) => !declaredDescriptions.includes(description));
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { decodeDocument } from '@gwiji/domain';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { createEmulatorAdminClients } from '../../dev/functions/adminClients';
 import { FakeClock } from '../fakes/clock';
 import { FakeMediaStore } from '../fakes/mediaStore';
 import { FakePaymentsGateway } from '../fakes/paymentsGateway';
 import { FakeSender } from '../fakes/sender';
+import { findMissingIndexes } from './indexes';
 
 /** A Monday. */
 export const START_TIME = new Date('2027-01-04T10:00:00+03:00');
@@ -15,6 +16,7 @@ export function createTestServices() {
   const projectId = `demo-${randomUUID()}`;
   const { firestore, auth } = createEmulatorAdminClients(projectId);
   onTestFinished(() => firestore.terminate());
+  onTestFinished(async () => expect(await findMissingIndexes(projectId)).toEqual([]));
 
   return {
     projectId,

@@ -9,19 +9,14 @@ import type { SimulatorContext } from '../context';
 import { defineAction, defineSelectField } from '../defineAction';
 import { callIdField } from './callFields';
 import { callActions } from './calls';
-import { expertIdField, MAX_OPTION_COUNT, studentIdField } from './fields';
+import { expertIdField, listNewestRecords, studentIdField } from './fields';
 import { groupActions } from './groups';
 import { questionActions } from './questions';
 
 const SECTION = 'Notifications';
 
 async function listNewestNotifications({ services }: SimulatorContext, expertId: string) {
-  const { docs } = await getNotificationCollection(services.firestore)
-    .where('expertId', '==', expertId)
-    .orderBy('createdAt', 'desc')
-    .limit(MAX_OPTION_COUNT)
-    .get();
-  return docs.map((snapshot) => snapshot.data());
+  return listNewestRecords(getNotificationCollection(services.firestore), expertId);
 }
 
 const notificationIdField = defineSelectField('Notification', async (context, expertId) =>

@@ -72,7 +72,7 @@ select,
 button {
   width: 100%;
   min-height: 38px;
-  padding: 0 10px;
+  padding: 6px 10px;
   border: 1px solid #243044;
   border-radius: 10px;
   background: #1c2438;
