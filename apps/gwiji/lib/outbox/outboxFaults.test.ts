@@ -8,6 +8,7 @@ import { Outbox } from './outbox';
 
 const CHAT_PATHS = ['threads/a', 'groups/b'];
 const NEVER_SETTLED = new Promise(() => {});
+let interruptionCount = 0;
 
 // The real `storeMessage` runs against the `firestore` object of `createPhone`.
 jest.mock('firebase/firestore', () => ({
@@ -39,6 +40,7 @@ function createPhone(table, faults) {
     async function runStep(fault, applyEffect) {
       const result = app === instance && fault !== 'crashBefore' ? await applyEffect() : undefined;
       if (app === instance && fault?.startsWith('crash')) {
+        interruptionCount++;
         launchApp();
         instance.reportCrash();
       }
@@ -48,6 +50,7 @@ function createPhone(table, faults) {
     function sendRequest(failure, applyEffect) {
       const fault = faults.shift();
       return runStep(fault, async () => {
+        if (fault && !fault.startsWith('crash')) interruptionCount++;
         if (fault === 'disconnect') isOnline = false;
         if (!isOnline || fault === 'requestFailure') throw failure;
         const result = applyEffect();
@@ -141,7 +144,7 @@ const stepArbitrary = fc.record({
 
 afterEach(() => jest.useRealTimers());
 
-it('loses no message, duplicates none and reorders no text, whichever step is interrupted', async () => {
+it('loses no message, duplicates none and reorders no text, through 1,000 interruptions', async () => {
   const database = await createMemoryDatabase();
   await migrateDatabase(database);
   const table = new JsonTable(database, 'outbox', 'expert');
@@ -184,4 +187,6 @@ it('loses no message, duplicates none and reorders no text, whichever step is in
   });
 
   await fc.assert(property, { seed: 20_270_109, numRuns: 300 });
+
+  expect(interruptionCount).toBeGreaterThanOrEqual(1_000);
 });
