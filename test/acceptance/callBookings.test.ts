@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Keyboard } from 'react-native';
 import { runAction } from '../../dev/simulator/client';
+import { deniedPermissions } from '../jest/mediaModules';
 import { acceptRing, getStoredCall, launchWithBooking, ringExpert } from './support/calls';
 import { launchAsExpert } from './support/device';
 import { pressButton, pressControl, pressTab } from './support/interactions';
@@ -92,8 +92,7 @@ describe('an incoming call', () => {
   it('starts no billing while the microphone is denied', async () => {
     const booking = await launchWithBooking();
     await ringExpert(booking);
-    requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
-    getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    deniedPermissions.add('microphone');
 
     await pressButton('Accept');
 

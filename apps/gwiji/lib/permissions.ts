@@ -20,5 +20,7 @@ export async function hasPermission(permission: DevicePermission): Promise<boole
 
 /** Shows the system prompt unless the user has already decided, and returns whether access is granted. */
 export async function requestPermission(permission: DevicePermission): Promise<boolean> {
+  // On Android a request pauses the activity even when access is granted, which restarts the Firestore streams.
+  if (await hasPermission(permission)) return true;
   return (await PERMISSION_APIS[permission].requestAccess()).granted;
 }
