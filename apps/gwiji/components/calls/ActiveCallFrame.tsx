@@ -2,10 +2,10 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { THEME_COLORS } from '../../constants/theme';
 import { ThemeNameContext } from '../../hooks/common/useTheme';
+import { ModalLayerHost } from '../common/ModalLayer';
 
 function CallBackdrop() {
   const gradientId = useId();
@@ -24,14 +24,14 @@ function CallBackdrop() {
   );
 }
 
-/** Keeps the screen awake and dark in either theme. Its own portal host makes the call's sheets dark too. */
+/** Keeps the screen awake and dark in either theme. Its own layer host makes the call's sheets dark too. */
 export function ActiveCallFrame({ children }: PropsWithChildren) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <ThemeNameContext value="dark">
       <StatusBar style="light" />
       <CallBackdrop />
-      <Portal.Host>{children}</Portal.Host>
+      <ModalLayerHost>{children}</ModalLayerHost>
     </ThemeNameContext>
   );
 }

@@ -1,5 +1,5 @@
-import { Portal } from 'react-native-paper';
 import { usePresentedCall } from '../../hooks/calls/usePresentedCall';
+import { ModalLayer } from '../common/ModalLayer';
 import { CallOverlay } from './CallOverlay';
 
 /** Shows a ringing or live call above the current screen and its open sheet, which keep their state. */
@@ -7,8 +7,8 @@ export function CallWatcher() {
   const presentedCall = usePresentedCall();
   if (!presentedCall) return null;
   return (
-    <Portal key={presentedCall.callId}>
+    <ModalLayer key={presentedCall.callId} isFullScreen>
       <CallOverlay {...presentedCall} />
-    </Portal>
+    </ModalLayer>
   );
 }

@@ -1,13 +1,11 @@
 import { formatTzs, type Call } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useCancelCall } from '../../hooks/calls/useCallActions';
 import type { SheetProps } from '../common/BottomSheet';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 
 export function CancelCallSheet({ call, onDismiss }: SheetProps & { call: Call }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const cancelling = useCancelCall(call.id);
   return (
     <ConfirmationSheet
@@ -22,7 +20,7 @@ export function CancelCallSheet({ call, onDismiss }: SheetProps & { call: Call }
       isDestructive
       isRunning={cancelling.isRunning}
       error={cancelling.error}
-      disabledReason={isOnline ? null : t('common.needsConnection')}
+      requiresConnection
       onConfirm={async () => (await cancelling.runAction()) && onDismiss()}
       onDismiss={onDismiss}
     />
