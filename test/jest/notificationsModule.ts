@@ -89,9 +89,9 @@ export const notificationsModule = {
   },
 
   getPermissionsAsync: async () => notificationSystem.permission,
-  async requestPermissionsAsync() {
+  requestPermissionsAsync: jest.fn(async () => {
     if (notificationSystem.permission.canAskAgain)
       notificationSystem.permission = { status: 'granted', granted: true, canAskAgain: true };
     return notificationSystem.permission;
-  },
+  }),
 };

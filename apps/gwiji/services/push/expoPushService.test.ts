@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AndroidImportance, scheduleNotificationAsync } from 'expo-notifications';
+import { AndroidImportance, requestPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import {
   notificationSystem,
   receiveRemoteMessage,
@@ -290,6 +290,15 @@ describe('permission', () => {
     notificationSystem.permission = response;
 
     expect(await pushService.getPermission()).toBe(expectedPermission);
+  });
+
+  it('is not requested again once it is granted', async () => {
+    await pushService.requestPermission();
+    requestPermissionsAsync.mockClear();
+
+    await pushService.requestPermission();
+
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('is granted after the user accepts the prompt', async () => {

@@ -8,13 +8,32 @@ import { completePendingRevocation, getStoredToken, registerToken, revokeToken }
 import { dismissMessages, parseMessage, presentMessage, setReminders } from './localNotifications';
 
 /** Android 13 reports `denied` before the first prompt too, so only `canAskAgain` tells the two apart. */
-function toPermission({ status, granted, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationPermission {
+function toPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (status === 'granted') return 'granted';
   return canAskAgain && !granted ? 'requestable' : 'blocked';
 }
 
+async function getPermission(): Promise<NotificationPermission> {
+  return toPermission(await Notifications.getPermissionsAsync());
+}
+
+/** On Android a request pauses the activity even when it shows no prompt, and this runs at every launch. */
+async function requestPermission(): Promise<NotificationPermission> {
+  const permission = await getPermission();
+  return permission === 'requestable'
+    ? toPermission(await Notifications.requestPermissionsAsync())
+    : permission;
+}
+
 /** The module asks this for remote and local notifications alike; `showMessage` has claimed the local ones. */
-async function shouldDisplay(request: Notifications.NotificationRequest, handler: MessageHandler): Promise<boolean> {
+async function shouldDisplay(
+  request: Notifications.NotificationRequest,
+  handler: MessageHandler,
+): Promise<boolean> {
   const { trigger } = request;
   const message = parseMessage(request);
   if (!message) return false;
@@ -27,7 +46,12 @@ function subscribeToMessages(handler: MessageHandler): () => void {
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
       const isDisplayed = await shouldDisplay(request, handler);
-      return { shouldShowBanner: isDisplayed, shouldShowList: isDisplayed, shouldPlaySound: isDisplayed, shouldSetBadge: false };
+      return {
+        shouldShowBanner: isDisplayed,
+        shouldShowList: isDisplayed,
+        shouldPlaySound: isDisplayed,
+        shouldSetBadge: false,
+      };
     },
   });
   return () => Notifications.setNotificationHandler(null);
@@ -73,7 +97,7 @@ export function createExpoPushService(networkMonitor: NetworkMonitor): PushServi
     dismissMessages: (isObsolete) => mutex.runExclusive(() => dismissMessages(isObsolete)),
     setReminders: (reminders) => mutex.runExclusive(() => setReminders(reminders)),
     setChannelNames: (getName) => mutex.runExclusive(() => setChannelNames(getName)),
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    getPermission,
+    requestPermission,
   };
 }
