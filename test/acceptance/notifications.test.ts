@@ -17,7 +17,7 @@ function receiveMessage(pushService, fields) {
   act(() => pushService.emitEvent({ kind: 'message', message: { id: `remote_${fields.refId}`, ...fields } }));
 }
 
-async function launchWithQuestion() {
+async function launchWithQuestionNotification() {
   const launch = await launchRegistered();
   const { threadId } = await runAction('askQuestion', { expertId: launch.expertId });
   const message = await findDisplayedMessage(launch.pushService, 'New paid question');
@@ -34,7 +34,7 @@ async function signOut() {
 
 describe('delivery', () => {
   it('acknowledges a displayed notification', async () => {
-    const { expertId } = await launchWithQuestion();
+    const { expertId } = await launchWithQuestionNotification();
 
     await waitFor(async () =>
       expect((await findStoredNotification(expertId, 'New paid question')).receivedAt).not.toBeNull(),
@@ -42,7 +42,7 @@ describe('delivery', () => {
   });
 
   it('dismisses the notification of a thread that the expert opens', async () => {
-    const { pushService } = await launchWithQuestion();
+    const { pushService } = await launchWithQuestionNotification();
 
     await openThread();
 
@@ -50,7 +50,7 @@ describe('delivery', () => {
   });
 
   it('shows a message of another thread but not of the open one', async () => {
-    const { expertId, pushService, threadId } = await launchWithQuestion();
+    const { expertId, pushService, threadId } = await launchWithQuestionNotification();
     await openThread();
 
     for (const refId of [threadId, 'other'])
@@ -137,7 +137,7 @@ describe('reminders', () => {
   });
 
   it('are cancelled by the reply', async () => {
-    const { pushService } = await launchWithQuestion();
+    const { pushService } = await launchWithQuestionNotification();
 
     await openThread();
     await sendReply('Habari');
@@ -166,7 +166,7 @@ describe('sign-out', () => {
   });
 
   it('removes the token, the reminders and the notifications from an offline device', async () => {
-    const { device, pushService } = await launchWithQuestion();
+    const { device, pushService } = await launchWithQuestionNotification();
     device.setOnline(false);
 
     await signOut();

@@ -2,8 +2,8 @@ import { formatTzs } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
-import { ActionButton } from '../common/ActionButton';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { ThemedButton } from '../common/ThemedButton';
 
 interface DeleteAccountButtonProps {
   forfeitedTzs: number;
@@ -22,7 +22,7 @@ export function DeleteAccountButton({ forfeitedTzs, deletion, onConfirm }: Delet
 
   return (
     <>
-      <ActionButton
+      <ThemedButton
         variant="danger"
         label={t('accounts.deletion.action')}
         isLoading={deletion.isRunning}

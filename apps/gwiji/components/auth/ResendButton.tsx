@@ -2,13 +2,13 @@ import { getSecondsUntil, SECOND_MS } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
-import { ActionButton } from '../common/ActionButton';
+import { ThemedButton } from '../common/ThemedButton';
 
 export function ResendButton({ allowedAt, resend }: { allowedAt: Date; resend: AsyncAction }) {
   const { t } = useTranslation();
   const remainingSeconds = getSecondsUntil(allowedAt, useCurrentTime(SECOND_MS));
   return (
-    <ActionButton
+    <ThemedButton
       variant="text"
       label={
         remainingSeconds > 0 ? t('auth.resendCountdown', { seconds: remainingSeconds }) : t('auth.resend')

@@ -8,11 +8,11 @@ import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { formatMinuteOfDay } from '../../lib/dates';
 import { DISPLAYED_WEEKDAYS, OFFICE_HOURS, replaceOpeningHours } from '../../lib/profile/schedules';
-import { ActionButton } from '../common/ActionButton';
 import type { SheetProps } from '../common/BottomSheet';
 import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { ErrorMessage } from '../common/ErrorMessage';
 import { FormSheet } from '../common/FormSheet';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
@@ -109,13 +109,13 @@ export function OpeningHoursSheet({ slots, editedSlot, onChange, onDismiss }: Op
         </ThemedText>
       )}
       {!result.ok && <ErrorMessage error={result.errorCode} />}
-      <ActionButton
+      <ThemedButton
         label={t('common.done')}
         isDisabled={!result.ok}
         onPress={() => result.ok && applySlots(result.value)}
       />
       {editedSlot && (
-        <ActionButton
+        <ThemedButton
           variant="secondary"
           label={t('availability.removeHours')}
           onPress={() =>

@@ -7,10 +7,10 @@ import {
   OFFICE_HOURS,
   SCHEDULE_PRESETS,
 } from '../../lib/profile/schedules';
-import { ActionButton } from '../common/ActionButton';
 import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { ErrorMessage } from '../common/ErrorMessage';
 import { RowGroup } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 import { TintedBanner } from '../common/TintedBanner';
 import { OpeningHoursSheet } from './OpeningHoursSheet';
@@ -63,7 +63,7 @@ export function ScheduleEditor({ slots, onChange }: ScheduleEditorProps) {
           />
         ))}
       </RowGroup>
-      <ActionButton
+      <ThemedButton
         variant="secondary"
         icon="plus"
         label={t('availability.addHours')}

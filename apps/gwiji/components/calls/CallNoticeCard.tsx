@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useHeartbeatState } from '../../hooks/calls/useCallHeartbeat';
 import type { CallNotice } from '../../lib/calls/callNotices';
-import { ActionButton } from '../common/ActionButton';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 import { ButtonRow } from './ButtonRow';
 import { CallCard } from './CallCard';
@@ -62,19 +62,19 @@ export function CallNoticeCard({ notice, call, onEnd, onRetry }: CallNoticeCardP
     case 'noMedia':
       return (
         <CallCard icon="video-off-outline" color="accentText" title={title} body={body}>
-          <ActionButton label={t('calls.notices.noMedia.action')} onPress={onEnd} />
+          <ThemedButton label={t('calls.notices.noMedia.action')} onPress={onEnd} />
         </CallCard>
       );
     case 'captureFailed':
       return (
         <CallCard icon="microphone-off" color="danger" title={title} body={body}>
           <ButtonRow>
-            <ActionButton
+            <ThemedButton
               variant="secondary"
               label={t('common.openSettings')}
               onPress={() => Linking.openSettings()}
             />
-            <ActionButton label={t('common.tryAgain')} onPress={onRetry} />
+            <ThemedButton label={t('common.tryAgain')} onPress={onRetry} />
           </ButtonRow>
         </CallCard>
       );

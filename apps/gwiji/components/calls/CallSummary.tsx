@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LoadState } from '../../hooks/common/useLiveList';
 import { StudentMenu } from '../accounts/StudentMenu';
-import { ActionButton } from '../common/ActionButton';
 import { LoadPlaceholder } from '../common/LoadPlaceholder';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { ScrollContent } from '../common/ScrollContent';
+import { ThemedButton } from '../common/ThemedButton';
 import { BackBar } from '../common/TitleBar';
 import { ButtonRow } from './ButtonRow';
 import { CallDetails } from './CallDetails';
@@ -25,19 +25,19 @@ export function CallSummary({ call, loadState, onOpenThread, onClose }: CallSumm
   const [isCancelling, setIsCancelling] = useState(false);
   const footer = call && (
     <ButtonRow>
-      <ActionButton
+      <ThemedButton
         variant="secondary"
         label={t('calls.message')}
         onPress={() => onOpenThread(call.threadId)}
       />
       {call.state === 'scheduled' ? (
-        <ActionButton
+        <ThemedButton
           variant="secondary"
           label={t('calls.cancel.action')}
           onPress={() => setIsCancelling(true)}
         />
       ) : (
-        <ActionButton label={t('common.done')} onPress={onClose} />
+        <ThemedButton label={t('common.done')} onPress={onClose} />
       )}
     </ButtonRow>
   );

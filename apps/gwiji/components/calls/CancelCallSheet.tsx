@@ -2,13 +2,13 @@ import { formatTzs, type Call } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import { useCancelCall } from '../../hooks/calls/useCallActions';
 import type { SheetProps } from '../common/BottomSheet';
-import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { DestructiveActionSheet } from '../common/DestructiveActionSheet';
 
 export function CancelCallSheet({ call, onDismiss }: SheetProps & { call: Call }) {
   const { t } = useTranslation();
   const cancelling = useCancelCall(call.id);
   return (
-    <ConfirmationSheet
+    <DestructiveActionSheet
       title={t('calls.cancel.title')}
       body={t('calls.cancel.body', {
         name: call.studentName,
@@ -17,11 +17,7 @@ export function CancelCallSheet({ call, onDismiss }: SheetProps & { call: Call }
       })}
       confirmLabel={t('calls.cancel.confirm')}
       cancelLabel={t('calls.cancel.keep')}
-      isDestructive
-      isRunning={cancelling.isRunning}
-      error={cancelling.error}
-      requiresConnection
-      onConfirm={async () => (await cancelling.runAction()) && onDismiss()}
+      action={cancelling}
       onDismiss={onDismiss}
     />
   );

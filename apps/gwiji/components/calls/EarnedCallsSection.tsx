@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFinishedCalls } from '../../hooks/calls/useCalls';
-import { ActionButton } from '../common/ActionButton';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { LoadPlaceholder } from '../common/LoadPlaceholder';
 import { SectionHeading } from '../common/SectionHeading';
 import { RowGroup } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { CallRow } from './CallRow';
 
 export function EarnedCallsSection() {
@@ -30,7 +30,7 @@ export function EarnedCallsSection() {
             />
           )}
           {calls.hasMore && (
-            <ActionButton
+            <ThemedButton
               variant="text"
               label={t('calls.history.seeAll')}
               onPress={() => navigation.navigate('CallHistory')}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useExtensionResponse } from '../../hooks/calls/useCallActions';
 import { getFirstName } from '../../lib/chat/names';
-import { ActionButton } from '../common/ActionButton';
 import { ErrorMessage } from '../common/ErrorMessage';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 import { ButtonRow } from './ButtonRow';
 import { CallCard } from './CallCard';
@@ -33,14 +33,14 @@ export function ExtensionCard({ extension, studentName }: { extension: OpenExten
     >
       <ErrorMessage error={accepting.error ?? declining.error} />
       <ButtonRow>
-        <ActionButton
+        <ThemedButton
           variant="secondary"
           label={t('calls.extension.decline')}
           isDisabled={!isOnline || accepting.isRunning}
           isLoading={declining.isRunning}
           onPress={declining.runAction}
         />
-        <ActionButton
+        <ThemedButton
           label={t('calls.extension.accept', { minutes })}
           isDisabled={!isOnline || !payment || declining.isRunning}
           isLoading={accepting.isRunning}

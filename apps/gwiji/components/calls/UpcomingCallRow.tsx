@@ -4,7 +4,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { ActionButton } from '../common/ActionButton';
+import { ThemedButton } from '../common/ThemedButton';
 import { ButtonRow } from './ButtonRow';
 import { CallRow } from './CallRow';
 import { CancelCallSheet } from './CancelCallSheet';
@@ -19,13 +19,13 @@ export const UpcomingCallRow = memo(function UpcomingCallRow({ call }: { call: C
     <View style={styles.row}>
       <CallRow call={call} />
       <ButtonRow>
-        <ActionButton
+        <ThemedButton
           variant="secondary"
           label={t('calls.message')}
           onPress={() => navigation.navigate('Thread', { threadId: call.threadId })}
           style={styles.button}
         />
-        <ActionButton
+        <ThemedButton
           variant="secondary"
           label={t('calls.cancel.action')}
           isDisabled={!isScheduled}

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/app/useRuntime';
-import { ActionButton } from './ActionButton';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { ErrorMessage, type DisplayedError } from './ErrorMessage';
+import { ThemedButton } from './ThemedButton';
 import { ThemedText } from './ThemedText';
 import { TintedBanner } from './TintedBanner';
 
@@ -48,14 +48,14 @@ export function ConfirmationContent({
         </TintedBanner>
       ) : null}
       <ErrorMessage error={error} />
-      <ActionButton
+      <ThemedButton
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}
         onPress={onConfirm}
         isLoading={isRunning}
         isDisabled={Boolean(blockerText)}
       />
-      <ActionButton variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
+      <ThemedButton variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
-import { ActionButton } from './ActionButton';
 import { ErrorMessage } from './ErrorMessage';
+import { ThemedButton } from './ThemedButton';
 import { ThemedText } from './ThemedText';
 
 interface OnlineActionButtonProps {
@@ -25,7 +25,7 @@ export function OnlineActionButton({ label, onPress, action, isDisabled }: Onlin
           {t('common.needsConnection')}
         </ThemedText>
       )}
-      <ActionButton
+      <ThemedButton
         label={label}
         onPress={onPress}
         isLoading={action.isRunning}

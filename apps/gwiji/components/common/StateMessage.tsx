@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER, type ColorName } from '../../constants/theme';
-import { ActionButton } from './ActionButton';
 import { IconCircle } from './IconCircle';
+import { ThemedButton } from './ThemedButton';
 import type { IconName } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
@@ -24,7 +24,7 @@ export function StateMessage({ icon, title, body, color = 'accentText', action }
       <ThemedText color="textSecondary" align="center">
         {body}
       </ThemedText>
-      {action && <ActionButton {...action} style={styles.action} />}
+      {action && <ThemedButton {...action} style={styles.action} />}
     </View>
   );
 }

@@ -4,8 +4,8 @@ import { useArchiveGroup } from '../../hooks/groups/useGroupActions';
 import { useJoinRequests } from '../../hooks/groups/useJoinRequests';
 import { formatRefundTotals } from '../../lib/groups/refundTotals';
 import type { SheetProps } from '../common/BottomSheet';
+import { DestructiveActionSheet } from '../common/DestructiveActionSheet';
 import { TintedBanner } from '../common/TintedBanner';
-import { DestructiveActionSheet } from './DestructiveActionSheet';
 
 function RefundNotice({ group: { id, requestCount } }: { group: Group }) {
   const { t } = useTranslation();

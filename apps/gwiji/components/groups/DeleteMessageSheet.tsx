@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useDeleteMessage } from '../../hooks/groups/useGroupActions';
 import { MessagePreviewText } from '../chat/MessagePreviewText';
 import type { SheetProps } from '../common/BottomSheet';
+import { DestructiveActionSheet } from '../common/DestructiveActionSheet';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { DestructiveActionSheet } from './DestructiveActionSheet';
 
 export function DeleteMessageSheet({
   groupId,

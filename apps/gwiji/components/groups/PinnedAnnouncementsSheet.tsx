@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { useUpdateGroup } from '../../hooks/groups/useGroupActions';
-import { ActionButton } from '../common/ActionButton';
 import { BottomSheet, type SheetProps } from '../common/BottomSheet';
 import { ErrorMessage } from '../common/ErrorMessage';
 import { SurfaceCard } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 import { ConnectionNotice } from './ConnectionNotice';
 
@@ -24,7 +24,7 @@ function PinCard({ groupId, pin }: { groupId: string; pin: PinnedAnnouncement })
       </ThemedText>
       <ThemedText selectable>{pin.body}</ThemedText>
       <ErrorMessage error={unpinning.error} />
-      <ActionButton
+      <ThemedButton
         variant="secondary"
         icon="pin-off-outline"
         label={t('groups.pins.unpin')}

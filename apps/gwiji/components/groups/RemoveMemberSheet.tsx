@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { useRemoveMember } from '../../hooks/groups/useGroupActions';
 import type { SheetProps } from '../common/BottomSheet';
+import { DestructiveActionSheet } from '../common/DestructiveActionSheet';
 import { TintedBanner } from '../common/TintedBanner';
-import { DestructiveActionSheet } from './DestructiveActionSheet';
 import { MEMBERSHIP_DATE_PATTERN } from './MemberRow';
 
 export function RemoveMemberSheet({ member, onDismiss }: SheetProps & { member: AcceptedMembership }) {

@@ -6,9 +6,9 @@ import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useAnswerRequests } from '../../hooks/groups/useJoinRequests';
 import { formatRefundTotals } from '../../lib/groups/refundTotals';
-import { ActionButton } from '../common/ActionButton';
+import { DestructiveActionSheet } from '../common/DestructiveActionSheet';
 import { ErrorMessage } from '../common/ErrorMessage';
-import { DestructiveActionSheet } from './DestructiveActionSheet';
+import { ThemedButton } from '../common/ThemedButton';
 
 interface RequestActionsProps {
   groupId: string;
@@ -29,14 +29,14 @@ export function RequestActions({ groupId, requests, onAnswered }: RequestActions
     <>
       <ErrorMessage error={accepting.error} />
       <View style={styles.buttons}>
-        <ActionButton
+        <ThemedButton
           variant="secondary"
           label={t('groups.requests.reject', { count })}
           isDisabled={!isOnline || accepting.isRunning}
           onPress={() => setIsConfirming(true)}
           style={styles.button}
         />
-        <ActionButton
+        <ThemedButton
           label={t('groups.requests.accept', { count })}
           isDisabled={!isOnline}
           isLoading={accepting.isRunning}

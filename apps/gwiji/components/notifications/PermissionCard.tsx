@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
-import { ActionButton } from '../common/ActionButton';
 import { ErrorMessage } from '../common/ErrorMessage';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { SurfaceCard } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { TintedBanner } from '../common/TintedBanner';
 
 /** The state of the system permission, and the way to grant it. */
@@ -30,10 +30,15 @@ export function PermissionCard() {
       <ListRow
         title={title}
         detail={body}
-        leading={<IconCircle icon={isBlocked ? 'bell-off-outline' : 'bell-ring-outline'} color={isBlocked ? 'danger' : 'accentText'} />}
+        leading={
+          <IconCircle
+            icon={isBlocked ? 'bell-off-outline' : 'bell-ring-outline'}
+            color={isBlocked ? 'danger' : 'accentText'}
+          />
+        }
       />
       <ErrorMessage error={enabling.error} />
-      <ActionButton
+      <ThemedButton
         label={isBlocked ? t('common.openSettings') : t('notifications.allow')}
         isLoading={enabling.isRunning}
         onPress={enabling.runAction}

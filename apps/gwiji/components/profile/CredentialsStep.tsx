@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/theme';
 import { EMPTY_CREDENTIAL, type ProfileFormValues } from '../../lib/profile/profileForm';
-import { ActionButton } from '../common/ActionButton';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { FormTextField } from '../common/FormTextField';
 import { IconAction } from '../common/IconAction';
 import { SectionHeading } from '../common/SectionHeading';
 import { SurfaceCard } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { TintedBanner } from '../common/TintedBanner';
 import { UploadField } from './UploadField';
 
@@ -62,7 +62,7 @@ export function CredentialsStep() {
           />
         </SurfaceCard>
       ))}
-      <ActionButton
+      <ThemedButton
         variant="secondary"
         icon="plus"
         label={

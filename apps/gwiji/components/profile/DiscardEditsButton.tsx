@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../common/ActionButton';
 import { DiscardSheet } from '../common/DiscardSheet';
+import { ThemedButton } from '../common/ThemedButton';
 
 export function DiscardEditsButton({ onDiscard }: { onDiscard(): void }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <ActionButton
+      <ThemedButton
         variant="text"
         icon="undo"
         label={t('profile.discardEdits')}

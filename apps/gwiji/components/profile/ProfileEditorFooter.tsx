@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useExpert } from '../../hooks/app/useSession';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
 import type { ProfileEditorState } from '../../hooks/profile/useProfileEditor';
-import { ActionButton } from '../common/ActionButton';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { OnlineActionButton } from '../common/OnlineActionButton';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 
 function SubmitButton({ submission, isDisabled }: { submission: AsyncAction; isDisabled: boolean }) {
@@ -64,7 +64,7 @@ export function ProfileEditorFooter({
         />
       )}
       {!isLastStep && (
-        <ActionButton
+        <ThemedButton
           variant={isSaveOffered ? 'secondary' : 'primary'}
           label={t('common.continue')}
           isDisabled={hasErrors || isUploading}

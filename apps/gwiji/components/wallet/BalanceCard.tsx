@@ -7,10 +7,10 @@ import { useIsOnline, usePreference } from '../../hooks/app/useRuntime';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { useWallet } from '../../hooks/wallet/useWallet';
 import { AccentGlow } from '../common/AccentGlow';
-import { ActionButton } from '../common/ActionButton';
 import { IconAction } from '../common/IconAction';
 import { SkeletonShape } from '../common/LoadPlaceholder';
 import { SurfaceCard } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 import { TintedBanner } from '../common/TintedBanner';
 import { LargeAmount } from './LargeAmount';
@@ -66,7 +66,7 @@ export function BalanceCard() {
             onPress={() => setIsHidden(!isHidden)}
           />
         </View>
-        <ActionButton
+        <ThemedButton
           icon="arrow-top-right"
           label={t('wallet.withdraw.title')}
           isDisabled={!isOnline}

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { describeTxn } from '../../lib/wallet/descriptions';
-import { ActionButton } from '../common/ActionButton';
 import { RowGroup } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { ReferenceRow } from './ReferenceRow';
 import { AmountRow, ValueRow } from './ValueRow';
 
@@ -37,7 +37,7 @@ export function EarningsReceipt({ txn }: { txn: PaymentTxn | RefundTxn }) {
         )}
         <ReferenceRow reference={txn.id} />
       </RowGroup>
-      <ActionButton
+      <ThemedButton
         variant="secondary"
         label={t(`wallet.receipt.open.${txn.source}`)}
         onPress={sourceOpeners[txn.source]}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePayoutMethodActions } from '../../hooks/wallet/usePayoutMethods';
 import { formatDestination } from '../../lib/wallet/descriptions';
-import { ActionButton } from '../common/ActionButton';
 import { ErrorMessage } from '../common/ErrorMessage';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateMessage } from '../common/StateMessage';
 import { SurfaceCard } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 
 interface HolderConfirmationProps {
@@ -25,12 +25,12 @@ export function HolderConfirmation({ method, onConfirm, onRejected }: HolderConf
       footer={
         <>
           <ErrorMessage error={deleting.error} />
-          <ActionButton
+          <ThemedButton
             label={t('wallet.methods.confirm')}
             isDisabled={deleting.isRunning}
             onPress={onConfirm}
           />
-          <ActionButton
+          <ThemedButton
             variant="secondary"
             label={t('wallet.methods.reject')}
             isLoading={deleting.isRunning}

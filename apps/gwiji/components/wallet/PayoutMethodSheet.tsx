@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { AsyncAction } from '../../hooks/common/useAsyncAction';
 import { usePayoutMethodActions } from '../../hooks/wallet/usePayoutMethods';
 import { formatDestination } from '../../lib/wallet/descriptions';
-import { ActionButton } from '../common/ActionButton';
 import type { SheetProps } from '../common/BottomSheet';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { FormSheet } from '../common/FormSheet';
 import { OnlineActionButton } from '../common/OnlineActionButton';
 import { TextField } from '../common/TextField';
+import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';
 
 interface LabelEditorProps {
@@ -73,7 +73,7 @@ export function PayoutMethodSheet({ method, onDismiss }: SheetProps & { method: 
     <FormSheet isDirty={isDirty} title={destination} onDismiss={onDismiss}>
       <ThemedText color="textSecondary">{method.holderName}</ThemedText>
       <LabelEditor savedLabel={method.label} renaming={renaming} onDirtyChange={setIsDirty} />
-      <ActionButton
+      <ThemedButton
         variant="secondary"
         icon="trash-can-outline"
         label={t('wallet.methods.delete')}

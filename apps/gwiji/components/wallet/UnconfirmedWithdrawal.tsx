@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useAttemptWatch, type WithdrawalSubmission } from '../../hooks/wallet/useWithdrawalAttempt';
 import type { WithdrawalAttempt } from '../../lib/wallet/withdrawalAttempts';
-import { ActionButton } from '../common/ActionButton';
 import { OnlineActionButton } from '../common/OnlineActionButton';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateMessage } from '../common/StateMessage';
+import { ThemedButton } from '../common/ThemedButton';
 import { WithdrawalSummary } from './WithdrawalSummary';
 
 interface UnconfirmedWithdrawalProps {
@@ -30,7 +30,7 @@ export function UnconfirmedWithdrawal({ attempt, submission }: UnconfirmedWithdr
             onPress={() => sending.runAction(attempt)}
           />
           {canDiscard && isOnline && (
-            <ActionButton
+            <ThemedButton
               variant="secondary"
               label={t('wallet.unconfirmed.discard')}
               isLoading={discarding.isRunning}

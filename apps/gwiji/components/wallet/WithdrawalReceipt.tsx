@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { describeWithdrawalState } from '../../lib/wallet/descriptions';
-import { ActionButton } from '../common/ActionButton';
 import { RowGroup } from '../common/SurfaceCard';
+import { ThemedButton } from '../common/ThemedButton';
 import { TintedBanner } from '../common/TintedBanner';
 import { STATE_APPEARANCE } from './appearance';
 import { DestinationRow } from './DestinationRow';
@@ -35,7 +35,7 @@ export function WithdrawalReceipt({ txn }: { txn: WithdrawalTxn }) {
       <WithdrawalAmounts amounts={txn.breakdown} state={txn.state} />
       <WithdrawalDetails txn={txn} />
       {txn.type === 'fee' && (
-        <ActionButton
+        <ThemedButton
           variant="secondary"
           label={t('wallet.receipt.openWithdrawal')}
           onPress={() => navigation.navigate('Receipt', { txnId: txn.refId })}

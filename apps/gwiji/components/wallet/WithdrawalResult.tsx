@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useWalletTxn } from '../../hooks/wallet/useWalletTxns';
 import { playHapticFeedback } from '../../lib/haptics';
 import { describeWithdrawalState } from '../../lib/wallet/descriptions';
-import { ActionButton } from '../common/ActionButton';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateMessage } from '../common/StateMessage';
+import { ThemedButton } from '../common/ThemedButton';
 import { STATE_APPEARANCE } from './appearance';
 import { WithdrawalDetails } from './WithdrawalReceipt';
 import { WithdrawalAmounts } from './WithdrawalSummary';
@@ -29,8 +29,8 @@ export function WithdrawalResult({ withdrawalId, onRestart }: { withdrawalId: st
     <ScrollContent
       footer={
         <>
-          {state === 'failed' && <ActionButton label={t('common.tryAgain')} onPress={onRestart} />}
-          <ActionButton
+          {state === 'failed' && <ThemedButton label={t('common.tryAgain')} onPress={onRestart} />}
+          <ThemedButton
             variant={state === 'failed' ? 'secondary' : 'primary'}
             label={t('common.done')}
             onPress={navigation.goBack}

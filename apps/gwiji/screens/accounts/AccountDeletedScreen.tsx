@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/common/ActionButton';
 import { ErrorMessage } from '../../components/common/ErrorMessage';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StateMessage } from '../../components/common/StateMessage';
+import { ThemedButton } from '../../components/common/ThemedButton';
 import { useDeletedAccount } from '../../hooks/accounts/useDeletedAccount';
 
 /** Shown on each device that is still signed in to a deleted account. */
@@ -16,7 +16,7 @@ export function AccountDeletedScreen() {
         footer={
           <>
             <ErrorMessage error={signOut.error} />
-            <ActionButton
+            <ThemedButton
               label={t('common.done')}
               isLoading={signOut.isRunning}
               onPress={signOut.runAction}

@@ -2,12 +2,12 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BlockRow } from '../../components/accounts/BlockRow';
 import { ReportFields } from '../../components/accounts/ReportFields';
-import { ActionButton } from '../../components/common/ActionButton';
 import { OnlineActionButton } from '../../components/common/OnlineActionButton';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StateMessage } from '../../components/common/StateMessage';
 import { RowGroup } from '../../components/common/SurfaceCard';
+import { ThemedButton } from '../../components/common/ThemedButton';
 import { ThemedText } from '../../components/common/ThemedText';
 import { BackBar } from '../../components/common/TitleBar';
 import { UnsavedChangesGuard } from '../../components/common/UnsavedChangesGuard';
@@ -22,7 +22,7 @@ export function ReportScreen({ navigation, route: { params: target } }: ScreenPr
     <ScreenFrame>
       <BackBar title={target.messageId ? t('accounts.report.message') : t('accounts.report.student')} />
       {isSent ? (
-        <ScrollContent footer={<ActionButton label={t('common.done')} onPress={navigation.goBack} />}>
+        <ScrollContent footer={<ThemedButton label={t('common.done')} onPress={navigation.goBack} />}>
           <StateMessage
             icon="check"
             color="success"

@@ -2,11 +2,11 @@ import { formatContact } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ResendButton } from '../../components/auth/ResendButton';
-import { ActionButton } from '../../components/common/ActionButton';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { TextField } from '../../components/common/TextField';
+import { ThemedButton } from '../../components/common/ThemedButton';
 import { ThemedText } from '../../components/common/ThemedText';
 import { BackBar } from '../../components/common/TitleBar';
 import { FONT_FAMILIES } from '../../constants/theme';
@@ -27,7 +27,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
       <BackBar />
       <ScrollContent
         footer={
-          <ActionButton
+          <ThemedButton
             label={isUnreachable ? t('common.tryAgain') : t('auth.signIn')}
             isLoading={verification.isRunning}
             onPress={() => verification.runAction(code)}

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { LegalNotice } from '../../components/auth/LegalNotice';
 import { SignInIntroduction } from '../../components/auth/SignInIntroduction';
 import { AccentGlow } from '../../components/common/AccentGlow';
-import { ActionButton } from '../../components/common/ActionButton';
 import { ChoiceChip } from '../../components/common/ChoiceChip';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
 import { TextField } from '../../components/common/TextField';
+import { ThemedButton } from '../../components/common/ThemedButton';
 import { usePreference } from '../../hooks/app/useRuntime';
 import { useContactForm } from '../../hooks/auth/useContactForm';
 import type { ScreenProps } from '../../navigation/routes';
@@ -37,7 +37,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <ScrollContent
         footer={
           <>
-            <ActionButton
+            <ThemedButton
               label={
                 submission.error?.errorCode === 'unreachable' ? t('common.tryAgain') : t('auth.sendCode')
               }

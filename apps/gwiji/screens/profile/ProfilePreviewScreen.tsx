@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/common/ActionButton';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ListRow } from '../../components/common/ListRow';
 import { LoadPlaceholder } from '../../components/common/LoadPlaceholder';
@@ -8,6 +7,7 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { RowGroup } from '../../components/common/SurfaceCard';
+import { ThemedButton } from '../../components/common/ThemedButton';
 import { ThemedText } from '../../components/common/ThemedText';
 import { TintedBanner } from '../../components/common/TintedBanner';
 import { TintedPill } from '../../components/common/TintedPill';
@@ -31,7 +31,7 @@ export function ProfilePreviewScreen({ navigation }: ScreenProps<'Profile'>) {
       <BackBar title={t('profile.title')} />
       <ScrollContent
         footer={
-          <ActionButton
+          <ThemedButton
             variant="secondary"
             icon="pencil-outline"
             label={t('profile.edit')}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/common/ActionButton';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SurfaceCard } from '../../components/common/SurfaceCard';
+import { ThemedButton } from '../../components/common/ThemedButton';
 import { ThemedText } from '../../components/common/ThemedText';
 import { TintedBanner } from '../../components/common/TintedBanner';
 import { BackBar, TitleBar } from '../../components/common/TitleBar';
@@ -35,7 +35,7 @@ export function VerificationScreen({ navigation, route }: ScreenProps<'Verificat
       </Header>
       <ScrollContent
         footer={
-          <ActionButton
+          <ThemedButton
             variant={isInReview ? 'secondary' : 'primary'}
             label={t(`verification.statuses.${status}.action`)}
             onPress={openNextScreen}

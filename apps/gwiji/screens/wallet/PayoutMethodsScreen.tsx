@@ -1,12 +1,12 @@
 import { MAX_PAYOUT_METHOD_COUNT, type PayoutMethod } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/common/ActionButton';
 import { LoadPlaceholder } from '../../components/common/LoadPlaceholder';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StateMessage } from '../../components/common/StateMessage';
 import { RowGroup } from '../../components/common/SurfaceCard';
+import { ThemedButton } from '../../components/common/ThemedButton';
 import { ThemedIcon } from '../../components/common/ThemedIcon';
 import { TintedBanner } from '../../components/common/TintedBanner';
 import { BackBar } from '../../components/common/TitleBar';
@@ -32,7 +32,7 @@ export function PayoutMethodsScreen({ navigation }: ScreenProps<'PayoutMethods'>
               {t('errors.tooManyPayoutMethods')}
             </TintedBanner>
           ) : (
-            <ActionButton
+            <ThemedButton
               icon="plus"
               label={t('wallet.methods.add')}
               onPress={() => navigation.navigate('AddPayoutMethod', { isForWithdrawal: false })}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../../constants/theme';
 import { useSavedReplies } from '../../../hooks/chat/useSavedReplies';
-import { ActionButton } from '../../common/ActionButton';
 import { BottomSheet, type SheetProps } from '../../common/BottomSheet';
 import { ErrorMessage } from '../../common/ErrorMessage';
 import { IconAction } from '../../common/IconAction';
 import { LoadPlaceholder } from '../../common/LoadPlaceholder';
 import { StateMessage } from '../../common/StateMessage';
 import { RowGroup } from '../../common/SurfaceCard';
+import { ThemedButton } from '../../common/ThemedButton';
 import { ThemedText } from '../../common/ThemedText';
 import { Touchable } from '../../common/Touchable';
 
@@ -62,7 +62,7 @@ export function SavedRepliesSheet({ onSelect, onDismiss }: SheetProps & { onSele
     <BottomSheet title={t('chat.savedReplies.title')} onDismiss={onDismiss}>
       {renderReplies()}
       {isFull && <ErrorMessage error="savedReplyLimitReached" />}
-      <ActionButton
+      <ThemedButton
         icon="plus"
         label={t('chat.savedReplies.create')}
         isDisabled={isFull}

@@ -14,7 +14,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { label: ColorName; fill?: ColorName
   text: { label: 'accentText' },
 };
 
-interface ActionButtonProps {
+interface ThemedButtonProps {
   label: string;
   onPress(): unknown;
   variant?: ButtonVariant;
@@ -24,7 +24,7 @@ interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ActionButton({
+export function ThemedButton({
   label,
   onPress,
   variant = 'primary',
@@ -32,7 +32,7 @@ export function ActionButton({
   isDisabled = false,
   isLoading = false,
   style,
-}: ActionButtonProps) {
+}: ThemedButtonProps) {
   const colors = useColors();
   const { fill, border, label: enabledLabelColor } = VARIANT_COLORS[variant];
   const labelColor = isDisabled ? 'textSecondary' : enabledLabelColor;
