@@ -25,7 +25,7 @@ const profileSchema = z.object({
   slots: slotsSchema.default(ALWAYS_OPEN_SLOTS),
 });
 
-export function createRandomPhoneNumber(): string {
+function createRandomPhoneNumber(): string {
   return `+255${randomInt(600_000_000, 700_000_000)}`;
 }
 
