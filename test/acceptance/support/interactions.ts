@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+const BOTTOM_TAB_NAMES = ['Inbox', 'Groups', 'Earnings', 'Wallet', 'Settings'];
 
 /** Waits until the control is on screen and enabled, then presses it. */
 export async function pressControl(role, name) {
@@ -7,7 +9,12 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = (name) => pressControl('button', name);
-export const pressTab = (name) => pressControl('tab', name);
+
+/** On iOS, React Navigation makes a bottom tab a button with a label such as `Wallet, tab, 4 of 5`. */
+export function pressTab(name) {
+  const isButton = Platform.OS === 'ios' && BOTTOM_TAB_NAMES.includes(name);
+  return isButton ? pressButton(new RegExp(`^${name}, tab,`)) : pressControl('tab', name);
+}
 
 export function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
