@@ -1,4 +1,4 @@
-import { getMembershipId, type GroupRequest } from '@gwiji/domain';
+import { DomainError, getMembershipId, type GroupRequest } from '@gwiji/domain';
 import { runTransaction } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { assertActive, getMembership, saveMembership } from './memberships';
@@ -11,6 +11,12 @@ export function cancelRenewal(
 ): Promise<void> {
   return runTransaction(services, async (context) => {
     const membership = await getMembership(context, getMembershipId(groupId, studentId));
+    // A uid may contain `_`, so a crafted `groupId` can form the membership id of another student.
+    if (membership.studentId !== studentId)
+      throw new DomainError(
+        'forbidden',
+        `Membership ${membership.id} does not belong to student ${studentId}.`,
+      );
     assertActive(membership);
     saveMembership(context, membership, { ...membership, renewalState: 'cancelled' });
   });

@@ -53,7 +53,7 @@ export async function checkRenewalAllowed(
   if (areRenewalsStopped(group, expert)) {
     throw new DomainError(
       'membershipNotActive',
-      `Group ${group.id} does not renew with isArchived ${group.isArchived} and expert status ${expert.status}.`,
+      `Group ${group.id} does not renew with isArchived ${group.isArchived} and expert rejectedAt ${expert.rejectedAt}.`,
     );
   }
   // A membership that lapsed while its payment was pending has released its seat.

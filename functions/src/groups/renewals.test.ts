@@ -1,6 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { buildProfileRequest } from '../../../test/support/experts';
 import { createGroupFixture, GROUP_DETAILS } from '../../../test/support/groups';
 import { settleAtGateway } from '../../../test/support/paymentEvents';
+import { reviewExpert } from '../profiles/reviewExpert';
+import { submitProfile } from '../profiles/submitProfile';
 import { archiveGroup } from './archiveGroup';
 import { cancelRenewal } from './cancelRenewal';
 import { removeMember } from './removeMember';
@@ -31,6 +34,15 @@ const getMembership = () => fixture.getMembership(studentId);
 const getRenewalCharges = () => fixture.getGatewayRecords('credit').slice(1);
 const updateExpert = (fields) => services.firestore.doc(`experts/${expertId}`).update(fields);
 
+const rejectExpert = () =>
+  reviewExpert(services, 'reviewer', {
+    expertId,
+    profileRevision: 1,
+    decision: 'rejected',
+    note: 'Expired licence',
+  });
+const resubmitProfile = () => submitProfile(services, expertId, buildProfileRequest(services, expertId));
+
 /** Returns the id of the renewal's transfer. */
 async function attemptRenewal(outcome) {
   services.paymentsGateway.queueOutcome(expertId, outcome);
@@ -42,7 +54,8 @@ const RENEWAL_STOPS = Object.entries({
   removal: () => removeMember(services, expertId, { membershipId }),
   cancellation: () => cancelRenewal(services, studentId, { groupId }),
   archiving: () => archiveGroup(services, expertId, { groupId }),
-  'rejection of the expert': () => updateExpert({ status: 'rejected' }),
+  'rejection of the expert': rejectExpert,
+  'a rejection and a new submission': () => rejectExpert().then(resubmitProfile),
 });
 
 describe('a renewal', () => {
@@ -112,6 +125,16 @@ describe('a renewal', () => {
     },
   );
 
+  it('is charged for an expert who was approved again after a rejection', async () => {
+    await rejectExpert();
+    await resubmitProfile();
+    await reviewExpert(services, 'reviewer', { expertId, profileRevision: 2, decision: 'verified' });
+
+    await fixture.processDeadlinesAt(RENEWAL_DAY);
+
+    expect(await getMembership()).toMatchObject(RENEWED);
+  });
+
   it.each(RENEWAL_STOPS)('is not charged after %s', async (_name, stopRenewal) => {
     await stopRenewal();
 
@@ -170,6 +193,18 @@ describe('lapsing', () => {
 
     expect((await getMembership()).state).toBe('lapsed');
     expect(fixture.getGatewayRecords('refund')).toMatchObject([{ amountTzs: 5_000 }]);
+  });
+});
+
+describe('cancelRenewal', () => {
+  it("refuses a groupId that forms another student's membership id", async () => {
+    await services.firestore.doc('students/udsm_42').set({ displayName: 'Juma Ali', photoUrl: null });
+    await fixture.requestToJoin('udsm_42');
+    await fixture.answerRequests('accept', ['udsm_42']);
+
+    await expect(cancelRenewal(services, '42', { groupId: `${groupId}_udsm` })).rejects.toMatchObject({
+      errorCode: 'forbidden',
+    });
   });
 });
 

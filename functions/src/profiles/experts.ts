@@ -43,6 +43,7 @@ export function createDraftExpert({ firestore, transaction, now }: TransactionCo
     createdAt: now,
     submittedAt: null,
     verifiedAt: null,
+    rejectedAt: null,
   });
   return reference.id;
 }

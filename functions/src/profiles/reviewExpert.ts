@@ -27,7 +27,11 @@ function getApprovalFields(expert: Expert, now: Date): Partial<Expert> {
       `Expert ${expert.id} has no in-person check for ${uncheckedDisciplines.join(', ')}.`,
     );
   }
-  return { verifiedAt: now, checkedDisciplines: [...expert.checkedDisciplines, ...uncheckedDisciplines] };
+  return {
+    verifiedAt: now,
+    rejectedAt: null,
+    checkedDisciplines: [...expert.checkedDisciplines, ...uncheckedDisciplines],
+  };
 }
 
 function getDecisionFields(expert: Expert, request: ReviewExpertRequest, now: Date): Partial<Expert> {
@@ -37,7 +41,7 @@ function getDecisionFields(expert: Expert, request: ReviewExpertRequest, now: Da
     case 'verified':
       return getApprovalFields(expert, now);
     case 'rejected':
-      return { inPersonCheck: null };
+      return { inPersonCheck: null, rejectedAt: now };
   }
 }
 

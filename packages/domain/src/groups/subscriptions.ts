@@ -29,9 +29,9 @@ export function getOccupiedSeatCount({ activeMemberCount, requestCount }: Member
   return activeMemberCount + requestCount;
 }
 
-/** A pause or a new review stops only new requests. */
+/** A pause or a new review stops only new requests. A rejection stops renewals until the next approval. */
 export function areRenewalsStopped(group: Group, expert: Expert): boolean {
-  return group.isArchived || expert.status === 'rejected';
+  return group.isArchived || Boolean(expert.rejectedAt);
 }
 
 /** Returns what the expert receives from one renewal of every renewing member. */

@@ -36,6 +36,8 @@ export interface Expert extends Rates, NotificationSettings {
   submittedAt: Date | null;
   /** The latest approval. It stays set during a later review or rejection. */
   verifiedAt: Date | null;
+  /** The latest rejection. It stays set during a later review, until an approval. */
+  rejectedAt: Date | null;
 }
 
 /** The fields of `Expert` that its owner writes directly. */
