@@ -1,4 +1,5 @@
 import { createQuote, getGroupPath, type DeleteMessageRequest, type Message } from '@gwiji/domain';
+import { isObjectReported } from '../accounts/abuseReports';
 import { getMessageCollection } from '../chat/messages';
 import { getDataOrThrow } from '../runtime/collections';
 import { runTransaction } from '../runtime/transaction';
@@ -21,7 +22,7 @@ function createTombstone({ id, senderId, senderName, sentAt }: Message, deletedA
   };
 }
 
-/** A sender can name any object of the group, so the file stays while another message refers to it. */
+/** The file stays while another message or an abuse report refers to it. */
 async function deleteUnsharedFile(
   { firestore, mediaStore }: ServerServices,
   groupId: string,
@@ -31,7 +32,7 @@ async function deleteUnsharedFile(
     .where('mediaUrl', '==', mediaUrl)
     .limit(2)
     .get();
-  if (size === 1) await mediaStore.deleteObject(mediaUrl);
+  if (size === 1 && !(await isObjectReported(firestore, mediaUrl))) await mediaStore.deleteObject(mediaUrl);
 }
 
 /** Removes the content of any message in the expert's group, with its file, its quotes and its pin. */

@@ -22,6 +22,12 @@ const addMemberMessage = (fields) =>
 const deleteAsExpert = ({ id }) => deleteMessage(services, expertId, { groupId, messageId: id });
 const getPinnedBodies = async () => (await fixture.getGroup()).pinnedAnnouncements.map(({ body }) => body);
 
+function addFileMessage() {
+  const mediaUrl = `groups/${groupId}/notes`;
+  services.mediaStore.objectPaths.add(mediaUrl);
+  return addMemberMessage({ type: 'file', mediaUrl });
+}
+
 async function postAnnouncement(body) {
   const message = await fixture.addMessage({ senderId: expertId, type: 'announcement', body });
   await pinNewAnnouncements(services, groupId);
@@ -39,6 +45,14 @@ describe('the summary', () => {
       senderName: 'Neema Kimaro',
       text: 'Second',
     });
+  });
+
+  it('counts each of 15 messages whose triggers run concurrently', async () => {
+    await Promise.all(
+      Array.from({ length: 15 }, () => addMemberMessage().then(() => syncGroupSummary(services, groupId))),
+    );
+
+    expect((await fixture.getGroup()).expertUnreadCount).toBe(15);
   });
 
   it("counts only members' messages after the expert's cursor as unread", async () => {
@@ -103,15 +117,29 @@ describe('deleteMessage', () => {
     expect(JSON.stringify(await fixture.getGroup())).not.toContain('Wrong date');
   });
 
-  it('deletes a file with the last message that refers to it', async () => {
-    const mediaUrl = `groups/${groupId}/notes`;
-    services.mediaStore.objectPaths.add(mediaUrl);
-    const original = await fixture.addMessage({ senderId: expertId, type: 'file', mediaUrl });
+  it('deletes the file', async () => {
+    const message = await addFileMessage();
+
+    await deleteAsExpert(message);
+
+    expect(await services.mediaStore.hasObject(message.mediaUrl)).toBe(false);
+  });
+
+  it('keeps a file that another message refers to', async () => {
+    const { mediaUrl } = await addFileMessage();
 
     await deleteAsExpert(await addMemberMessage({ type: 'file', mediaUrl }));
+
     expect(await services.mediaStore.hasObject(mediaUrl)).toBe(true);
-    await deleteAsExpert(original);
-    expect(await services.mediaStore.hasObject(mediaUrl)).toBe(false);
+  });
+
+  it('keeps a reported file for the reviewer', async () => {
+    const message = await addFileMessage();
+    await services.firestore.collection('abuseReports').add({ message });
+
+    await deleteAsExpert(message);
+
+    expect(await services.mediaStore.hasObject(message.mediaUrl)).toBe(true);
   });
 
   it('refuses another expert', async () => {

@@ -1,8 +1,9 @@
 import { createMessagePreview, getGroupPath, MAX_UNREAD_COUNT, type Group } from '@gwiji/domain';
 import { getMessageCollection, getNewestMessage, getReadCursorCollection } from '../chat/messages';
-import { runTransaction, type TransactionContext } from '../runtime/transaction';
+import { syncDerivedFields } from '../runtime/syncDerivedFields';
+import type { TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
-import { getGroup, getGroupCollection, updateGroupFields } from './groups';
+import { getGroupCollection } from './groups';
 
 /** Counts the members' messages after the expert's read cursor, up to `MAX_UNREAD_COUNT`. */
 async function countExpertUnread(
@@ -26,23 +27,23 @@ async function countExpertUnread(
 
 /** Recomputes the preview and the unread count. It writes one document, whatever the number of members. */
 export function syncGroupSummary(services: ServerServices, groupId: string): Promise<void> {
-  return runTransaction(services, async (context) => {
-    const group = await getGroup(context, groupId);
+  const reference = getGroupCollection(services.firestore).doc(groupId);
+  return syncDerivedFields(services, reference, async (context, group) => {
     const [newestMessage, expertUnreadCount] = await Promise.all([
       getNewestMessage(context, getGroupPath(groupId)),
       countExpertUnread(context, group),
     ]);
-    if (!newestMessage) return;
+    if (!newestMessage) return {};
 
-    updateGroupFields(context, groupId, {
+    return {
       lastMessage: createMessagePreview(newestMessage),
       lastMessageAt: newestMessage.sentAt,
       expertUnreadCount,
-    });
+    };
   });
 }
 
-/** Only the expert's cursor affects the summary. A member's cursor causes no write and takes no lock. */
+/** Only the expert's cursor affects the summary. */
 export async function syncSummaryForReader(
   services: ServerServices,
   groupId: string,
