@@ -1,11 +1,11 @@
 import type { Call } from '@gwiji/domain';
-import { processDueRecords, type DeadlineTask } from '../deadlines/dueRecords';
+import { processDueRecords } from '../deadlines/dueRecords';
 import type { ServerServices } from '../services/serverServices';
 import { getCallCollection } from './calls';
 import { changeCall } from './changeCall';
 
 /** Settles each call that no request has settled since its deadline. */
-function settleDueCalls(services: ServerServices): Promise<void> {
+export function settleDueCalls(services: ServerServices): Promise<void> {
   return processDueRecords<Call>({
     query: getCallCollection(services.firestore),
     deadlineField: 'deadlineAt',
@@ -15,5 +15,3 @@ function settleDueCalls(services: ServerServices): Promise<void> {
     },
   });
 }
-
-export const CALL_DEADLINE_TASKS: DeadlineTask[] = [settleDueCalls];

@@ -5,7 +5,7 @@ import {
   type CallParty,
   type CallStatus,
 } from '@gwiji/domain';
-import { executeTransfer } from '../payments/executeTransfer';
+import { executeTransfers } from '../payments/executeTransfer';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { assertParticipant, getCall } from './calls';
@@ -37,7 +37,7 @@ export async function changeCall(
     return applyChange(context, call, userId === call.expertId ? 'expert' : 'student');
   });
 
-  for (const transfer of change.refundTransfers ?? []) await executeTransfer(services, transfer);
+  await executeTransfers(services, change.refundTransfers ?? []);
   return change.call;
 }
 

@@ -1,7 +1,6 @@
 import {
   DomainError,
   EXTENSION_WINDOW_SECONDS,
-  getBlockedStudentId,
   getPaidEndAt,
   getPaidMinutes,
   getSecondsUntil,
@@ -10,7 +9,7 @@ import {
   type RequestExtensionRequest,
 } from '@gwiji/domain';
 import { executePurchase, getPaymentId } from '../payments/executePurchase';
-import { assertExpectedPrice, getBlockedStudentCollection } from '../payments/saleChecks';
+import { assertExpectedPrice, isStudentBlocked } from '../payments/saleChecks';
 import type { TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { assertCallLive, assertParticipant, getCall, saveOpenCall } from './calls';
@@ -30,10 +29,7 @@ async function assertExtendable(context: TransactionContext, call: LiveCall, min
   if (openExtension) {
     throw new DomainError('extensionAlreadyOpen', `Call ${callId} has open extension ${openExtension.id}.`);
   }
-  const blockSnapshot = await context.transaction.get(
-    getBlockedStudentCollection(context.firestore).doc(getBlockedStudentId(expertId, studentId)),
-  );
-  if (blockSnapshot.exists) {
+  if (await isStudentBlocked(context, expertId, studentId)) {
     throw new DomainError('studentBlocked', `Expert ${expertId} has blocked student ${studentId}.`);
   }
   await assertTimeFree(context, { callId, expertId, scheduledAt, minutes: getPaidMinutes(call) + minutes });

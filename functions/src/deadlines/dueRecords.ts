@@ -1,8 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import type { ServerServices } from '../services/serverServices';
-
-export type DeadlineTask = (services: ServerServices) => Promise<void>;
 
 /** Also the number of records that are processed concurrently. */
 const PAGE_SIZE = 10;

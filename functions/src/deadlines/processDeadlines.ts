@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { runDueErasures } from '../accounts/accountErasures';
-import { CALL_DEADLINE_TASKS } from '../calls/callDeadlines';
-import { GROUP_DEADLINE_TASKS } from '../groups/groupDeadlines';
+import { settleDueCalls } from '../calls/callDeadlines';
+import { processDueMemberships } from '../groups/groupDeadlines';
 import { sendDueFallbacks } from '../notifications/sendDueFallbacks';
 import { retryDueTransfers } from '../payments/retryDueTransfers';
 import type { ServerServices } from '../services/serverServices';
@@ -9,8 +9,8 @@ import { expireDueQuestions } from '../threads/expireDueQuestions';
 
 const DEADLINE_TASKS = [
   expireDueQuestions,
-  ...CALL_DEADLINE_TASKS,
-  ...GROUP_DEADLINE_TASKS,
+  settleDueCalls,
+  processDueMemberships,
   retryDueTransfers,
   sendDueFallbacks,
   runDueErasures,

@@ -1,10 +1,11 @@
 import { MAX_RESPONSE_BATCH_SIZE, type GroupRequest } from '@gwiji/domain';
+import { executeTransfers } from '../payments/executeTransfer';
 import { syncPublicProfile } from '../profiles/publicProfiles';
 import { runTransaction } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getOwnedGroup, updateGroupFields } from './groups';
 import { getMembershipCollection } from './memberships';
-import { executeRefunds, refundRequests } from './refundRequests';
+import { refundRequests } from './refundRequests';
 
 async function refundOpenRequests(services: ServerServices, groupId: string): Promise<void> {
   const requestQuery = getMembershipCollection(services.firestore)
@@ -20,7 +21,7 @@ async function refundOpenRequests(services: ServerServices, groupId: string): Pr
         .filter((membership) => membership.state === 'requested');
       return refundRequests(context, requests, 'groupArchived');
     });
-    await executeRefunds(services, refunds);
+    await executeTransfers(services, refunds);
     if (refunds.length < MAX_RESPONSE_BATCH_SIZE) return;
   }
 }

@@ -1,9 +1,10 @@
 import { isLapseDue, type Membership } from '@gwiji/domain';
-import { processDueRecords, type DeadlineTask } from '../deadlines/dueRecords';
+import { processDueRecords } from '../deadlines/dueRecords';
+import { executeTransfers } from '../payments/executeTransfer';
 import { runTransaction } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getMembership, getMembershipCollection, saveMembership, type StoredMembership } from './memberships';
-import { executeRefunds, refundRequests } from './refundRequests';
+import { refundRequests } from './refundRequests';
 import { renewMembership } from './renewMembership';
 
 async function expireRequest(services: ServerServices, membershipId: string): Promise<void> {
@@ -12,7 +13,7 @@ async function expireRequest(services: ServerServices, membershipId: string): Pr
     if (membership.state !== 'requested' || context.now < membership.responseDeadlineAt) return [];
     return refundRequests(context, [membership], 'requestExpired');
   });
-  await executeRefunds(services, refunds);
+  await executeTransfers(services, refunds);
 }
 
 function lapseMembership(services: ServerServices, membershipId: string): Promise<void> {
@@ -30,7 +31,7 @@ async function processMembership(services: ServerServices, membership: Membershi
 }
 
 /** Refunds unanswered join requests, charges due renewals and lapses memberships whose paid time has ended. */
-function processDueMemberships(services: ServerServices): Promise<void> {
+export function processDueMemberships(services: ServerServices): Promise<void> {
   return processDueRecords<StoredMembership>({
     query: getMembershipCollection(services.firestore),
     deadlineField: 'nextDeadlineAt',
@@ -38,5 +39,3 @@ function processDueMemberships(services: ServerServices): Promise<void> {
     processRecord: (membership) => processMembership(services, membership),
   });
 }
-
-export const GROUP_DEADLINE_TASKS: DeadlineTask[] = [processDueMemberships];

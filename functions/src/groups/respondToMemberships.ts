@@ -7,11 +7,12 @@ import {
   type MembershipDecision,
   type RespondToMembershipsRequest,
 } from '@gwiji/domain';
+import { executeTransfers } from '../payments/executeTransfer';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { assertNotArchived, getOwnedGroup } from './groups';
 import { getMembership, saveMembership } from './memberships';
-import { executeRefunds, refundRequests } from './refundRequests';
+import { refundRequests } from './refundRequests';
 
 function acceptRequest(context: TransactionContext, request: JoinRequest): void {
   saveMembership(context, request, {
@@ -53,6 +54,6 @@ export async function respondToMemberships(
     return { conflicts, refunds: [] };
   });
 
-  await executeRefunds(services, refunds);
+  await executeTransfers(services, refunds);
   return { skippedStudentIds: conflicts.map(({ studentId }) => studentId) };
 }

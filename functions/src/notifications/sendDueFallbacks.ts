@@ -1,58 +1,39 @@
-import {
-  getDayKey,
-  isPreferenceEnabled,
-  MAX_FALLBACKS_PER_DAY,
-  type ExpertNotification,
-} from '@gwiji/domain';
+import { isPreferenceEnabled, MAX_FALLBACKS_PER_DAY, type ExpertNotification } from '@gwiji/domain';
 import { sendToContact, type ContactMessage } from '../auth/contactMessages';
-import { getSignInContactCollection } from '../auth/signInContacts';
+import { findSignInContact } from '../auth/signInContacts';
 import { processDueRecords } from '../deadlines/dueRecords';
 import { getExpertCollection } from '../profiles/experts';
-import { defineCollection } from '../runtime/collections';
+import { reserveDailyUse, type DailyLimit } from '../runtime/dailyLimits';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getNotificationCollection } from './notifications';
 
-/** The number of fallback messages to the expert `id` on the East Africa day `dayKey`. */
-interface FallbackCount {
-  id: string;
-  dayKey: string;
-  count: number;
-}
-
-const getFallbackCountCollection = defineCollection<FallbackCount>('fallbackCounts');
+const FALLBACK_LIMIT: DailyLimit = { collectionPath: 'fallbackCounts', maxCount: MAX_FALLBACKS_PER_DAY };
 
 /** Clears `fallbackAt`, so that no other run sends the message. Returns null when it must not be sent. */
 async function claimFallback(
-  { firestore, transaction, now }: TransactionContext,
+  context: TransactionContext,
   { id, expertId }: ExpertNotification,
 ): Promise<ContactMessage | null> {
+  const { firestore, transaction } = context;
   const reference = getNotificationCollection(firestore).doc(id);
-  const countReference = getFallbackCountCollection(firestore).doc(expertId);
   const notification = (await transaction.get(reference)).data();
   if (!notification?.fallbackAt || !notification.fallbackText) return null;
 
   const expert = (await transaction.get(getExpertCollection(firestore).doc(expertId))).data();
-  const storedCount = (await transaction.get(countReference)).data();
-  const dayKey = getDayKey(now);
-  const count = storedCount?.dayKey === dayKey ? storedCount.count : 0;
   const isEnabled = expert !== undefined && isPreferenceEnabled(expert, 'contactFallback');
+  const shouldSend =
+    !notification.receivedAt && isEnabled && (await reserveDailyUse(context, FALLBACK_LIMIT, expertId));
 
   transaction.update(reference, { fallbackAt: null });
-  if (notification.receivedAt || !isEnabled || count >= MAX_FALLBACKS_PER_DAY) return null;
-  transaction.set(countReference, { id: expertId, dayKey, count: count + 1 });
-  return { subject: notification.title, text: notification.fallbackText };
+  return shouldSend ? { subject: notification.title, text: notification.fallbackText } : null;
 }
 
 async function sendFallback(services: ServerServices, notification: ExpertNotification): Promise<void> {
   const message = await runTransaction(services, (context) => claimFallback(context, notification));
   if (!message) return;
 
-  const { docs } = await getSignInContactCollection(services.firestore)
-    .where('expertId', '==', notification.expertId)
-    .limit(1)
-    .get();
-  const contact = docs[0]?.data();
+  const contact = await findSignInContact(services.firestore, notification.expertId);
   if (contact) await sendToContact(services, contact, message);
 }
 

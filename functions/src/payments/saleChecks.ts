@@ -10,7 +10,7 @@ import { getSlots } from '../profiles/slots';
 import { defineCollection } from '../runtime/collections';
 import type { TransactionContext } from '../runtime/transaction';
 
-export const getBlockedStudentCollection = defineCollection<BlockedStudent>('blockedStudents');
+const getBlockedStudentCollection = defineCollection<BlockedStudent>('blockedStudents');
 
 interface Sale {
   expertId: string;
