@@ -1,7 +1,7 @@
 import { decodeDocument } from '@gwiji/domain';
 
 /** Returns the fields of every document below `parent`, at any depth, by path. */
-export async function readAllDocuments(parent) {
+async function readAllDocuments(parent) {
   const documents = {};
   for (const collection of await parent.listCollections()) {
     const [references, { docs }] = await Promise.all([collection.listDocuments(), collection.get()]);

@@ -17,8 +17,15 @@ import { createFakeFileTransfer } from '../../fakes/fileTransfer';
 import { createMemoryDatabase } from '../../fakes/localDatabase';
 import { FakeNetwork } from '../../fakes/network';
 import { createFakeTextFileSharing } from '../../fakes/textFileSharing';
+import { startGrpcRelay } from '../../support/grpcRelay';
 
 const networks = [];
+let firestoreRelay;
+
+beforeAll(async () => {
+  firestoreRelay = await startGrpcRelay(getStackPorts().firestore);
+});
+afterAll(() => void firestoreRelay.close());
 const appStateListeners = new Set();
 
 // The SDK logs each dropped connection, and these tests drop many.
@@ -49,7 +56,7 @@ afterEach(async () => {
 export async function createDevice() {
   const network = new FakeNetwork();
   networks.push(network);
-  const ports = getStackPorts();
+  const ports = { ...getStackPorts(), firestore: firestoreRelay.address().port };
   for (const name of ['auth', 'firestore', 'functions']) ports[name] = await network.createProxy(ports[name]);
 
   const services = {

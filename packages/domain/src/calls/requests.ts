@@ -3,7 +3,7 @@ import { createRangeSchema, documentIdSchema, type IntegerRange } from '../commo
 import { purchaseRequestSchema, type PurchaseResponse } from '../payments';
 import type { CallState } from './documents';
 
-export const MAX_BOOKED_MINUTES = 120;
+const MAX_BOOKED_MINUTES = 120;
 export const MAX_BOOKING_LEAD_DAYS = 30;
 export const EXTENSION_MINUTES: IntegerRange = { min: 1, max: 30 };
 

@@ -9,7 +9,6 @@ export const PAYOUT_FAILURE_REASONS = [
   'recipientNotFound',
   'walletLimitReached',
 ] as const;
-export type PayoutFailureReason = (typeof PAYOUT_FAILURE_REASONS)[number];
 
 /** Deducts from `amountTzs` the fee of the highest band that it reaches. `feeBands` may be in any order. */
 export function calculateWithdrawal(amountTzs: number, feeBands: WithdrawalFeeBand[]): AmountBreakdown {
