@@ -36,7 +36,10 @@ function createProject(displayName, platform, pathPatterns) {
 }
 
 export default {
-  maxWorkers: 2,
+  // The Firestore emulator can fail one file's commit while another file closes a listener.
+  maxWorkers: 1,
+  // Runs the files in a worker that is replaced before leaked module registries exhaust its heap.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [
     createProject('android', 'android', ['{apps,test/acceptance}/**/*.test.{ts,tsx}']),

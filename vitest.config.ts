@@ -6,7 +6,8 @@ export default defineConfig({
   test: {
     testTimeout: 90_000,
     hookTimeout: 90_000,
-    maxWorkers: 2,
+    // The Firestore emulator can fail one file's commit while another file closes a listener.
+    maxWorkers: 1,
     silent: 'passed-only',
     projects: [
       {

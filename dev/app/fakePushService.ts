@@ -1,4 +1,10 @@
-import type { MessageHandler, NotificationPermission, OpenHandler, PushService, Reminder } from '@gwiji/app/services/pushService';
+import type {
+  MessageHandler,
+  NotificationPermission,
+  OpenHandler,
+  PushService,
+  Reminder,
+} from '@gwiji/app/services/pushService';
 import { getNotificationTag, type PushMessage } from '@gwiji/domain';
 import type { PushEvent } from '../pushEvents';
 

@@ -2,11 +2,10 @@ import { once } from 'node:events';
 import { connect, constants, createServer } from 'node:http2';
 import { LOOPBACK_HOST } from '../../dev/environment';
 
-function relayStream(upstreamSession, clientStream, requestHeaders) {
-  const upstreamStream = upstreamSession.request(requestHeaders);
+function relayStream(clientStream, upstreamStream, isListenStream) {
   let trailers = {};
 
-  clientStream.pipe(upstreamStream);
+  clientStream.pipe(upstreamStream, { end: !isListenStream });
   upstreamStream.on('response', (responseHeaders, flags) => {
     if (clientStream.destroyed || clientStream.closed) return;
     const endStream = Boolean(flags & constants.NGHTTP2_FLAG_END_STREAM);
@@ -18,23 +17,35 @@ function relayStream(upstreamSession, clientStream, requestHeaders) {
 
   // An error also emits `close`.
   clientStream.on('error', () => {});
-  clientStream.on('close', () => upstreamStream.unpipe().end().resume());
+  clientStream.on('close', () => upstreamStream.unpipe().resume());
   upstreamStream.on('error', () => clientStream.destroy());
 }
 
 /**
- * Forwards gRPC to `targetPort` and ends each stream normally when its client disappears. While the Firestore
- * emulator holds a cancelled listen stream, it fails the commits of every other client with CANCELLED.
+ * Forwards gRPC to `targetPort` and keeps each listen stream open there until `endStreams`, also after its
+ * client has disconnected. The Firestore emulator fails a commit that coincides with the end of such a stream.
  */
 export async function startGrpcRelay(targetPort) {
+  const upstreamSession = connect(`http://${LOOPBACK_HOST}:${targetPort}`);
+  const upstreamStreams = [];
   const server = createServer().listen(0, LOOPBACK_HOST);
-  server.on('session', (clientSession) => {
-    const upstreamSession = connect(`http://${LOOPBACK_HOST}:${targetPort}`);
-    const connection = once(upstreamSession, 'connect');
-    upstreamSession.on('error', () => clientSession.destroy());
-    clientSession.on('stream', (stream, headers) => relayStream(upstreamSession, stream, headers));
-    clientSession.on('close', () => connection.then(() => upstreamSession.close()));
+  server.on('stream', (clientStream, headers) => {
+    const upstreamStream = upstreamSession.request(headers);
+    upstreamStreams.push(upstreamStream);
+    relayStream(clientStream, upstreamStream, headers[':path'].endsWith('/Listen'));
   });
-  await once(server, 'listening');
-  return server;
+  await Promise.all([once(server, 'listening'), once(upstreamSession, 'connect')]);
+
+  return {
+    port: server.address().port,
+    async endStreams() {
+      for (const stream of upstreamStreams.splice(0)) stream.end();
+      // The answer to a ping follows the frames that were sent before it.
+      await new Promise((resolve) => upstreamSession.ping(resolve));
+    },
+    stopListening() {
+      server.close();
+      upstreamSession.destroy();
+    },
+  };
 }

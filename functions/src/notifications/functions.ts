@@ -48,7 +48,8 @@ export function createNotificationFunctions(services: ServerServices) {
       { ...services.getFunctionOptions(), document: 'experts/{expertId}', retry: true },
       async ({ data, params }) => {
         const pushToken: string | null | undefined = data?.after.get('pushToken');
-        if (pushToken && pushToken !== data?.before.get('pushToken')) await releasePushToken(services, params.expertId, pushToken);
+        if (pushToken && pushToken !== data?.before.get('pushToken'))
+          await releasePushToken(services, params.expertId, pushToken);
       },
     ),
   };

@@ -11,7 +11,7 @@ import { createFakeCallMedia } from '../../../dev/app/fakeCallMedia';
 import { FakePushService } from '../../../dev/app/fakePushService';
 import { LOOPBACK_HOST } from '../../../dev/environment';
 import { runAction } from '../../../dev/simulator/client';
-import { getStackPorts } from '../../../dev/stackAddresses';
+import { getFunctionUrl, getStackPorts } from '../../../dev/stackAddresses';
 import { FakeTimePicker } from '../../fakes/FakeTimePicker';
 import { createFakeFileTransfer } from '../../fakes/fileTransfer';
 import { createMemoryDatabase } from '../../fakes/localDatabase';
@@ -25,7 +25,12 @@ let firestoreRelay;
 beforeAll(async () => {
   firestoreRelay = await startGrpcRelay(getStackPorts().firestore);
 });
-afterAll(() => void firestoreRelay.close());
+afterAll(() => firestoreRelay.stopListening());
+
+/** The emulator runs requests in order, so each answer follows one more generation of triggers. */
+async function waitForTriggers() {
+  for (let index = 0; index < 3; index++) await (await fetch(getFunctionUrl('handlePaymentEvent'))).text();
+}
 const appStateListeners = new Set();
 
 // The SDK logs each dropped connection, and these tests drop many.
@@ -49,6 +54,8 @@ beforeEach(() => {
 afterEach(async () => {
   await deleteFirebaseApps();
   for (const network of networks.splice(0)) network.closeProxies();
+  await waitForTriggers();
+  await firestoreRelay.endStreams();
   await AsyncStorage.clear();
 });
 
@@ -56,7 +63,7 @@ afterEach(async () => {
 export async function createDevice() {
   const network = new FakeNetwork();
   networks.push(network);
-  const ports = { ...getStackPorts(), firestore: firestoreRelay.address().port };
+  const ports = { ...getStackPorts(), firestore: firestoreRelay.port };
   for (const name of ['auth', 'firestore', 'functions']) ports[name] = await network.createProxy(ports[name]);
 
   const services = {

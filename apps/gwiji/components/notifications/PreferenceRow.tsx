@@ -23,7 +23,9 @@ export function PreferenceRow({ preference }: { preference: NotificationPreferen
     <View style={saving.error && styles.withError}>
       <SwitchRow
         title={t(`notifications.preferences.${preference}.title`)}
-        detail={t(`notifications.preferences.${preference}.detail`, { replace: DETAIL_PARAMETERS[preference] })}
+        detail={t(`notifications.preferences.${preference}.detail`, {
+          replace: DETAIL_PARAMETERS[preference],
+        })}
         isOn={isEnabled}
         isDisabled={!isOnline || saving.isRunning}
         onChange={saving.runAction}

@@ -11,7 +11,9 @@ const EXACT_ALARM_API_LEVEL = 31;
 export function SystemSettingsCard() {
   const { t } = useTranslation();
   const openingSettings = useAsyncAction(() => Linking.openSettings());
-  const openingAlarms = useAsyncAction(() => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'));
+  const openingAlarms = useAsyncAction(() =>
+    Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+  );
 
   return (
     <>

@@ -15,7 +15,8 @@ export function useNotificationPermission() {
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
 
   useEffect(() => {
-    if (isAppActive && isFocused) pushService.getPermission().then(setPermission, logFailure('Reading the notification permission'));
+    if (isAppActive && isFocused)
+      pushService.getPermission().then(setPermission, logFailure('Reading the notification permission'));
   }, [pushService, isAppActive, isFocused]);
 
   const enabling = useAsyncAction(async () => {

@@ -7,6 +7,8 @@ export function useNotificationPreference(preference: NotificationPreference) {
   const { firebase, expertId } = useSession();
   return {
     isEnabled: isPreferenceEnabled(useExpert(), preference),
-    saving: useAsyncAction((isEnabled: boolean) => saveNotificationPreference(firebase, expertId, preference, isEnabled)),
+    saving: useAsyncAction((isEnabled: boolean) =>
+      saveNotificationPreference(firebase, expertId, preference, isEnabled),
+    ),
   };
 }

@@ -5,7 +5,9 @@ import type { StackRoutes } from '../../navigation/routes';
 import { useServices } from '../app/useRuntime';
 import { useExpert } from '../app/useSession';
 
-type StackRoute = { [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] } }[keyof StackRoutes];
+type StackRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
+}[keyof StackRoutes];
 
 function getTargetRoute({ type, refId }: PushMessage): StackRoute {
   switch (type) {
@@ -52,6 +54,7 @@ export function useNotificationRouting(): void {
   );
 
   useEffect(() => {
-    if (targetRoute && hasTargetScreen) navigation.dispatch(CommonActions.navigate(targetRoute.name, targetRoute.params));
+    if (targetRoute && hasTargetScreen)
+      navigation.dispatch(CommonActions.navigate(targetRoute.name, targetRoute.params));
   }, [navigation, targetRoute, hasTargetScreen]);
 }

@@ -22,13 +22,16 @@ export function useReminders(): void {
   useEffect(() => {
     // Planning from an unknown list would cancel its reminders.
     if (!calls || !questions || !joinRequests) return;
-    pushService.setReminders(planReminders(expert, { calls, questions, joinRequests }, new Date(), t)).catch(logFailure('Scheduling reminders'));
+    pushService
+      .setReminders(planReminders(expert, { calls, questions, joinRequests }, new Date(), t))
+      .catch(logFailure('Scheduling reminders'));
   }, [pushService, expert, calls, questions, joinRequests, t]);
 
   useEffect(() => {
     if (!calls || !areCallsLive) return;
     const isObsolete = ({ type, refId }: PushMessage) =>
-      (type === 'callReminder' || type === 'incomingCall') && !calls.some(({ id, state }) => id === refId && state !== 'live');
+      (type === 'callReminder' || type === 'incomingCall') &&
+      !calls.some(({ id, state }) => id === refId && state !== 'live');
     pushService.dismissMessages(isObsolete).catch(logFailure('Dismissing call notifications'));
   }, [pushService, calls, areCallsLive]);
 }

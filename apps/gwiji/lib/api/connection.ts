@@ -1,5 +1,12 @@
 import { calculateBackoffMs, MINUTE_MS, SECOND_MS } from '@gwiji/domain';
-import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  onSnapshot,
+  type Firestore,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
 import { logFailure } from '../errors';
 
 const STALL_POLICY = { initialDelayMs: 12 * SECOND_MS, maxDelayMs: 2 * MINUTE_MS };
@@ -35,4 +42,21 @@ export function startStallTimer(firestore: Firestore): () => void {
 
   scheduleRestart(0);
   return () => clearTimeout(timer);
+}
+
+/** Reads `query` once. `getDocsFromServer` would hang on a dead stream and reject when the streams restart. */
+export function waitForServerSnapshot(query: Query): Promise<QuerySnapshot> {
+  const stopTimer = startStallTimer(query.firestore);
+  return new Promise<QuerySnapshot>((resolve, reject) => {
+    const unsubscribe = onSnapshot(
+      query,
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (snapshot.metadata.fromCache) return;
+        unsubscribe();
+        resolve(snapshot);
+      },
+      reject,
+    );
+  }).finally(stopTimer);
 }

@@ -4,7 +4,6 @@ import {
   doc,
   documentId,
   getCountFromServer,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
@@ -15,6 +14,7 @@ import {
 } from 'firebase/firestore';
 import type { FirebaseConnection } from '../../services/firebaseConnection';
 import type { OutboxEntry } from '../outbox/outboxEntries';
+import { waitForServerSnapshot } from './connection';
 import { convertFirebaseError } from './firebaseErrors';
 import { createPagedSource } from './sources';
 
@@ -37,7 +37,7 @@ export async function fetchMessagesAfter(
   chatPath: ChatPath,
   position: Date,
 ): Promise<Message[]> {
-  const { docs } = await getDocsFromServer(
+  const { docs } = await waitForServerSnapshot(
     query(
       collection(firestore, chatPath, 'messages'),
       where('sentAt', '>', position),

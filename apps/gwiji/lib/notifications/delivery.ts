@@ -16,10 +16,13 @@ export async function deliverNotifications(
   // An acknowledgement stops the SMS, so it waits until the expert can see the app or the notification.
   if (!isAppActive && (await pushService.getPermission()) !== 'granted') return;
 
-  const newestByTag = new Map(notifications.map((notification) => [getNotificationTag(notification), notification]));
+  const newestByTag = new Map(
+    notifications.map((notification) => [getNotificationTag(notification), notification]),
+  );
   for (const notification of newestByTag.values()) {
     if (notification.expiresAt > new Date())
       await pushService.showMessage(pushMessageSchema.parse(notification), notification.pushedToken);
   }
-  for (const { id } of notifications) acknowledgeNotification(id).catch(logFailure(`Acknowledging notification ${id}`));
+  for (const { id } of notifications)
+    acknowledgeNotification(id).catch(logFailure(`Acknowledging notification ${id}`));
 }

@@ -31,7 +31,8 @@ export async function setReminders(reminders: Reminder[]): Promise<void> {
   const unscheduledById = new Map(reminders.map((reminder) => [reminder.message.id, reminder]));
   for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
     const reminder = unscheduledById.get(request.identifier);
-    if (reminder && shallow(parseMessage(request), reminder.message)) unscheduledById.delete(request.identifier);
+    if (reminder && shallow(parseMessage(request), reminder.message))
+      unscheduledById.delete(request.identifier);
     else await Notifications.cancelScheduledNotificationAsync(request.identifier);
   }
 
