@@ -20,7 +20,7 @@ export async function listDeployedFunctions(command: Command): Promise<string[]>
     env: { ...NO_METADATA_SERVER_ENVIRONMENT, GCLOUD_PROJECT: PROJECT_ID },
     cancelSignal: command.signal,
   });
-  await runTool`npm install --omit=dev --no-audit --no-fund`;
+  await runTool`npm install --omit=dev --no-engine-strict --no-audit --no-fund`;
   const { stdout } = await runTool`node --print ${"Object.keys(require('./')).join()"}`;
   return stdout.split(',');
 }

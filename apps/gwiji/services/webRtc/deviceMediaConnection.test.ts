@@ -1,5 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices } from 'react-native-webrtc';
@@ -47,7 +48,8 @@ describe('DeviceMediaConnection', () => {
 
     expect(stream.release).toHaveBeenCalledTimes(1);
     expect(InCallManager.stop).toHaveBeenCalledTimes(1);
-    expect(BackgroundService.stop).toHaveBeenCalledTimes(1);
+    // Only Android runs a foreground service.
+    expect(BackgroundService.stop).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
     expect(CallNegotiator.prototype.closeConnection).toHaveBeenCalledTimes(1);
   });
 
