@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect, constants, createServer } from 'node:http2';
 import { LOOPBACK_HOST } from '../../dev/environment';
+import { createFrameValidator } from './grpcFrames';
 
 function relayStream(clientStream, upstreamStream, isListenStream) {
   let trailers = {};
@@ -10,7 +11,13 @@ function relayStream(clientStream, upstreamStream, isListenStream) {
     if (clientStream.destroyed || clientStream.closed) return;
     const endStream = Boolean(flags & constants.NGHTTP2_FLAG_END_STREAM);
     clientStream.respond(responseHeaders, { endStream, waitForTrailers: !endStream });
-    if (!endStream) upstreamStream.pipe(clientStream);
+    if (endStream) return;
+    if (!isListenStream) return void upstreamStream.pipe(clientStream);
+
+    // When a subscription races a commit, the emulator interleaves two messages and the stream never
+    // recovers. A reset makes the SDK subscribe again.
+    const validator = createFrameValidator().on('error', (error) => clientStream.destroy(error));
+    upstreamStream.pipe(validator).pipe(clientStream);
   });
   upstreamStream.on('trailers', (receivedTrailers) => (trailers = receivedTrailers));
   clientStream.on('wantTrailers', () => clientStream.sendTrailers(trailers));

@@ -1,0 +1,35 @@
+import { Transform } from 'node:stream';
+
+/** A compression flag and a four-byte length precede each gRPC message. */
+const HEADER_BYTES = 5;
+const MAX_MESSAGE_BYTES = 1_024 * 1_024;
+const INCOMPLETE_FRAME_TIMEOUT_MS = 300;
+
+/** Returns a stream that passes whole gRPC frames and fails on a malformed or truncated one. */
+export function createFrameValidator() {
+  let pendingBytes = Buffer.alloc(0);
+  let timer;
+
+  return new Transform({
+    transform(chunk, _encoding, callback) {
+      clearTimeout(timer);
+      pendingBytes = Buffer.concat([pendingBytes, chunk]);
+      while (pendingBytes.length >= HEADER_BYTES) {
+        const messageBytes = pendingBytes.readUInt32BE(1);
+        if (pendingBytes[0] !== 0 || messageBytes === 0 || messageBytes > MAX_MESSAGE_BYTES) {
+          return callback(new Error(`Invalid gRPC frame header with length ${messageBytes}.`));
+        }
+        if (pendingBytes.length < HEADER_BYTES + messageBytes) break;
+        this.push(pendingBytes.subarray(0, HEADER_BYTES + messageBytes));
+        pendingBytes = pendingBytes.subarray(HEADER_BYTES + messageBytes);
+      }
+      if (pendingBytes.length > 0) {
+        timer = setTimeout(
+          () => this.destroy(new Error('Truncated gRPC frame.')),
+          INCOMPLETE_FRAME_TIMEOUT_MS,
+        );
+      }
+      callback();
+    },
+  });
+}
