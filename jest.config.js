@@ -40,7 +40,8 @@ export default {
   maxWorkers: 1,
   // Runs the files in a worker that is replaced before leaked module registries exhaust its heap.
   workerIdleMemoryLimit: '1500MB',
-  testTimeout: 120_000,
+  // With an empty cache, the first test of each preset also compiles the app.
+  testTimeout: 300_000,
   projects: [
     createProject('android', 'android', ['{apps,test/acceptance}/**/*.test.{ts,tsx}']),
     createProject('ios', 'ios', ['apps/**/*.test.{ts,tsx}']),

@@ -4,7 +4,8 @@ import { runCommand } from '../launcher/command';
 import { findChromium } from '../launcher/prerequisites';
 import { seedPlatform } from '../seed/seedPlatform';
 
-// Differs from the default of `npm run dev`, so both can run at once.
+// The server tests leave gigabytes in their emulator, so `npm test` runs them first, on another backend.
+// The offset differs from the default of `npm run dev`, so both can run at once.
 process.env.GWIJI_PORT_OFFSET ??= '20';
 
 void runCommand(async (command) => {
@@ -12,7 +13,7 @@ void runCommand(async (command) => {
   await seedPlatform(await startBackend(command));
 
   const runTool = execa({ preferLocal: true, stdio: 'inherit', cancelSignal: command.signal });
-  await runTool`vitest run --project unit --project server`;
+  await runTool`vitest run --project unit`;
   await runTool`jest --selectProjects android ios`;
   await runTool`jest --selectProjects ios-acceptance --testNamePattern ${'acceptance \\d'}`;
   await runTool`vitest run --project browser`;
