@@ -25,6 +25,7 @@ describe.each([
   ['payoutTokens/method', []],
   ['destinationLookups/owner', []],
   ['paymentTransfers/transfer', []],
+  ['accountErasures/owner', []],
   ['signInCodes/code', []],
   ['signInContacts/contact', []],
   ['unknownCollection/owner', []],
