@@ -1,4 +1,4 @@
-import { getSecondsUntil, SECOND_MS, type Thread } from '@gwiji/domain';
+import { getWholeMinutesUntil, SECOND_MS, type Thread } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { TintedPill } from '../common/TintedPill';
@@ -7,7 +7,7 @@ const URGENT_HOURS = 6;
 
 export function ReplyDeadlinePill({ deadline }: { deadline: Date }) {
   const { t } = useTranslation();
-  const minutes = Math.floor(getSecondsUntil(deadline, useCurrentTime(30 * SECOND_MS)) / 60);
+  const minutes = getWholeMinutesUntil(deadline, useCurrentTime(30 * SECOND_MS));
   const hours = Math.floor(minutes / 60);
   return (
     <TintedPill

@@ -51,3 +51,8 @@ export function addMilliseconds(instant: Date, durationMs: number): Date {
 export function getSecondsUntil(deadline: Date, now: Date): number {
   return Math.max(0, Math.ceil((deadline.getTime() - now.getTime()) / SECOND_MS));
 }
+
+/** Returns the minutes from `now` until `deadline`, rounded down so that the time left is never overstated. */
+export function getWholeMinutesUntil(deadline: Date, now: Date): number {
+  return Math.max(0, dayjs(deadline).diff(now, 'minute'));
+}
