@@ -1,6 +1,6 @@
 // Replacements for the native media modules. Each picker returns a small file as a data URI.
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 const PHOTO_ASSET = { type: 'image', uri: 'data:image/jpeg,photo', width: 400, height: 400 };
 export const CLIP_ASSET = {
@@ -17,6 +17,11 @@ const PDF_ASSET = {
 
 /** A test adds `camera`, `microphone` or `photos` to deny it. */
 export const deniedPermissions = new Set();
+
+/** Sets `Platform.Version`, which is the API level on Android. */
+export function setSystemVersion(version) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+}
 
 const createPermissionMock = (permission) =>
   jest.fn(async () => ({ granted: !deniedPermissions.has(permission) }));
@@ -49,6 +54,7 @@ export const audioModule = {
   getRecordingPermissionsAsync: createPermissionMock('microphone'),
   requestRecordingPermissionsAsync: createPermissionMock('microphone'),
   setAudioModeAsync: jest.fn(async () => {}),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(createPlayerMock),
   useAudioRecorder: () => audioRecorder,
 };

@@ -2,6 +2,7 @@ import { RING_TIMEOUT_MS, SECOND_MS } from '@gwiji/domain';
 import { StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { RTCView } from 'react-native-webrtc';
+import { acquireAudioSession, releaseAudioSession } from './audioSession';
 import type { CallMedia, VideoViewProps } from './callMedia';
 import { DeviceMediaConnection } from './webRtc/deviceMediaConnection';
 
@@ -11,8 +12,12 @@ const VIBRATION_PATTERN_MS = [0, ...Array<number>(RING_SECONDS).fill(SECOND_MS)]
 
 /** Uses the phone's own ringtone and follows its silent mode. */
 function startRinging(): () => void {
+  acquireAudioSession('ringtone');
   InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_SECONDS);
-  return () => InCallManager.stopRingtone();
+  return () => {
+    InCallManager.stopRingtone();
+    releaseAudioSession('ringtone');
+  };
 }
 
 function WebRtcVideoView({ streamUrl, isLocal, isMirrored = false }: VideoViewProps) {

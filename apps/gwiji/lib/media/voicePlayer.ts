@@ -1,5 +1,6 @@
 import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
+import { acquireAudioSession, releaseAudioSession } from '../../services/audioSession';
 import { logFailure } from '../errors';
 import { setVoiceAudioMode } from './voiceRecording';
 
@@ -22,6 +23,7 @@ export class VoicePlayer {
 
   playNote(uri: string): void {
     setVoiceAudioMode('playback').catch(logFailure('Setting the audio mode'));
+    acquireAudioSession('playback');
     const player = this.loadNote(uri);
     player.setPlaybackRate(this.store.getState().rate, 'high');
     player.play();
@@ -31,9 +33,11 @@ export class VoicePlayer {
   pauseNote(): void {
     this.player?.pause();
     this.updatePlayback({ status: 'paused' });
+    releaseAudioSession('playback');
   }
 
   seekNote(uri: string, positionSec: number): void {
+    if (this.store.getState().playback?.uri !== uri) this.stopPlayback();
     this.loadNote(uri).seekTo(positionSec).catch(logFailure('Seeking in a voice note'));
     this.updatePlayback({ positionSec });
   }
@@ -45,6 +49,11 @@ export class VoicePlayer {
   }
 
   stopPlayback(): void {
+    this.unloadNote();
+    releaseAudioSession('playback');
+  }
+
+  private unloadNote(): void {
     this.player?.pause();
     this.player?.remove();
     this.player?.release();
@@ -56,7 +65,7 @@ export class VoicePlayer {
     const { playback } = this.store.getState();
     if (this.player && playback?.uri === uri && playback.status !== 'failed') return this.player;
 
-    this.stopPlayback();
+    this.unloadNote();
     // By default iOS deactivates the audio session 100 ms after a pause, which stops a recording or call begun since.
     const player = createAudioPlayer(
       { uri },
@@ -80,10 +89,14 @@ export class VoicePlayer {
     playing,
     currentTime,
   }: AudioStatus): void {
-    if (error) this.updatePlayback({ status: 'failed' });
-    else if (didJustFinish) this.stopPlayback();
-    else if (isLoaded && !isBuffering)
+    if (error) {
+      this.updatePlayback({ status: 'failed' });
+      releaseAudioSession('playback');
+    } else if (didJustFinish) {
+      this.stopPlayback();
+    } else if (isLoaded && !isBuffering) {
       this.updatePlayback({ status: playing ? 'playing' : 'paused', positionSec: currentTime });
+    }
   }
 
   private updatePlayback(changes: Partial<Playback>): void {

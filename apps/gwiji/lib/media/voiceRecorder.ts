@@ -1,11 +1,16 @@
 import { DomainError, MAX_VOICE_SECONDS, SECOND_MS } from '@gwiji/domain';
 import type { AudioRecorder, RecorderState } from 'expo-audio';
+import { acquireAudioSession, releaseAudioSession } from '../../services/audioSession';
 import type { FileTransfer } from '../../services/fileTransfer';
 import type { PickedMedia } from './attachments';
 import { assertFreeSpace } from './diskSpace';
 import { buildWaveform, setVoiceAudioMode, VOICE_RECORDING_OPTIONS } from './voiceRecording';
 
 const MIN_DURATION_MS = 700;
+
+async function leaveRecordingMode(): Promise<void> {
+  await setVoiceAudioMode('playback').finally(() => releaseAudioSession('recording'));
+}
 
 /** Records every voice note of the session, so a recording can be finished after its composer has unmounted. */
 export class VoiceRecorder {
@@ -25,6 +30,7 @@ export class VoiceRecorder {
   async startRecording(): Promise<void> {
     const recorder = this.getNativeRecorder();
     await assertFreeSpace(this.fileTransfer);
+    acquireAudioSession('recording');
     try {
       await setVoiceAudioMode('recording');
       // With options, iOS also starts a new file instead of reusing the last one.
@@ -32,7 +38,7 @@ export class VoiceRecorder {
       recorder.record();
     } catch (error) {
       // Android refuses to prepare a recorder again before it has been stopped.
-      await Promise.allSettled([recorder.stop(), setVoiceAudioMode('playback')]);
+      await Promise.allSettled([recorder.stop(), leaveRecordingMode()]);
       throw new DomainError('recordingFailed', `Starting the recorder failed: ${error}`);
     }
   }
@@ -41,7 +47,7 @@ export class VoiceRecorder {
   async stopRecording(digits: number[]): Promise<PickedMedia> {
     const recorder = this.getNativeRecorder();
     const { durationMillis } = recorder.getStatus();
-    await recorder.stop().finally(() => setVoiceAudioMode('playback'));
+    await recorder.stop().finally(leaveRecordingMode);
 
     const { uri } = recorder;
     if (!uri || durationMillis < MIN_DURATION_MS || (await this.fileTransfer.getSizeBytes(uri)) === 0) {
