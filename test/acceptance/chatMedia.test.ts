@@ -1,5 +1,5 @@
 import { BYTES_PER_MEGABYTE, MAX_CLIP_BYTES } from '@gwiji/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { useVideoPlayer } from 'expo-video';
@@ -7,9 +7,12 @@ import { Linking } from 'react-native';
 import { readFile } from 'node:fs/promises';
 import { runAction } from '../../dev/simulator/client';
 import { stallTransfer } from '../fakes/fileTransfer';
-import { audioRecorder, CLIP_ASSET, deniedPermissions } from '../jest/mediaModules';
+import { audioRecorder, CLIP_ASSET, deniedPermissions, setSystemVersion } from '../jest/mediaModules';
 import { enterText, layOutChat, openThread, pressButton, pressTab } from './support/interactions';
 import { attachToMessage, launchInThread, waitForMessages } from './support/threads';
+
+const ANDROID_9_API_LEVEL = 28;
+const ANDROID_12_API_LEVEL = 31;
 
 const readText = async (uri) => (await fetch(uri)).text();
 const readFixtureText = (fileName) => readFile(`dev/simulator/fixtures/${fileName}`, 'utf8');
@@ -95,7 +98,7 @@ describe('media from the expert', () => {
     await screen.findByLabelText('Sent');
     await attachToMessage('Choose a clip');
     await screen.findByLabelText('Caption');
-    expect(device.services.fileTransfer.blobsByPath.size).toBe(2);
+    await waitFor(() => expect(device.services.fileTransfer.blobsByPath.size).toBe(2));
 
     await pressButton('Back');
     await pressTab('Settings');
@@ -239,12 +242,23 @@ describe('the composer', () => {
     expect(await screen.findByText('0:08 · 1 KB')).toBeVisible();
   });
 
+  it('picks a photo on Android 12 without the photos permission', async () => {
+    await launchInThread();
+    setSystemVersion(ANDROID_12_API_LEVEL);
+    deniedPermissions.add('photos');
+
+    await attachToMessage('Choose a photo');
+
+    expect(await screen.findByLabelText('Caption')).toBeVisible();
+  });
+
   it.each([
     ['Allow the microphone', 'microphone', () => pressButton('Record a voice note')],
     ['Allow your photos', 'photos', () => attachToMessage('Choose a photo')],
   ])('says "%s" and links to the system settings after a denial', async (title, permission, startFeature) => {
     await launchInThread();
     Linking.openSettings.mockClear();
+    setSystemVersion(ANDROID_9_API_LEVEL);
     deniedPermissions.add(permission);
 
     await startFeature();

@@ -5,6 +5,9 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+const ANDROID_10_API_LEVEL = 29;
 
 const PERMISSION_APIS = {
   camera: { getStatus: getCameraPermissionsAsync, requestAccess: requestCameraPermissionsAsync },
@@ -14,7 +17,14 @@ const PERMISSION_APIS = {
 
 export type DevicePermission = keyof typeof PERMISSION_APIS;
 
+/** expo-image-picker checks the photos permission only on Android 9 and lower, where it is the storage permission. */
+function isPermissionRequired(permission: DevicePermission): boolean {
+  return permission !== 'photos' || (Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL);
+}
+
+/** A permission that this system does not require counts as granted. */
 export async function hasPermission(permission: DevicePermission): Promise<boolean> {
+  if (!isPermissionRequired(permission)) return true;
   return (await PERMISSION_APIS[permission].getStatus()).granted;
 }
 
