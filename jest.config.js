@@ -43,8 +43,8 @@ export default {
   // With an empty cache, the first test of each preset also compiles the app.
   testTimeout: 300_000,
   projects: [
-    createProject('android', 'android', ['{apps,test/acceptance}/**/*.test.{ts,tsx}']),
-    createProject('ios', 'ios', ['apps/**/*.test.{ts,tsx}']),
+    createProject('android', 'android', ['apps/**/*.test.{ts,tsx}', 'test/acceptance/*.test.ts']),
+    createProject('ios', 'ios', ['apps/**/*.test.{ts,tsx}', 'test/acceptance/ios/*.test.ts']),
     createProject('ios-acceptance', 'ios', ACCEPTANCE_CHECK_FILES),
   ],
 };

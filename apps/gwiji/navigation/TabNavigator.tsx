@@ -1,5 +1,8 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { TFunction } from 'i18next';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatBadgeCount, type BadgeCount } from '../components/common/CountBadge';
 import { ThemedIcon, type IconName } from '../components/common/ThemedIcon';
@@ -18,14 +21,61 @@ const BAR_HEIGHT = 62;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-function createTabOptions(
-  title: string,
-  icon: IconName,
-  selectedIcon: IconName,
-  badge?: BadgeCount,
-): BottomTabNavigationOptions {
+interface TabDefinition {
+  name: keyof TabRoutes;
+  component: ComponentType;
+  titleKey: `${Lowercase<keyof TabRoutes>}.title`;
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+const TABS: TabDefinition[] = [
+  {
+    name: 'Inbox',
+    component: InboxScreen,
+    titleKey: 'inbox.title',
+    icon: 'message-text-outline',
+    selectedIcon: 'message-text',
+  },
+  {
+    name: 'Groups',
+    component: GroupsScreen,
+    titleKey: 'groups.title',
+    icon: 'account-group-outline',
+    selectedIcon: 'account-group',
+  },
+  {
+    name: 'Earnings',
+    component: EarningsScreen,
+    titleKey: 'earnings.title',
+    icon: 'chart-box-outline',
+    selectedIcon: 'chart-box',
+  },
+  {
+    name: 'Wallet',
+    component: WalletScreen,
+    titleKey: 'wallet.title',
+    icon: 'wallet-outline',
+    selectedIcon: 'wallet',
+  },
+  {
+    name: 'Settings',
+    component: SettingsAndRatesScreen,
+    titleKey: 'settings.title',
+    icon: 'cog-outline',
+    selectedIcon: 'cog',
+  },
+];
+
+function createTabOptions(tab: TabDefinition, t: TFunction, badge?: BadgeCount): BottomTabNavigationOptions {
+  const { titleKey, icon, selectedIcon } = tab;
+  const title = t(titleKey);
   return {
     title,
+    // On iOS a tab is a button whose default label states its position in English. TalkBack states it itself.
+    tabBarAccessibilityLabel: Platform.select({
+      ios: t('common.tabPosition', { title, position: TABS.indexOf(tab) + 1, tabCount: TABS.length }),
+    }),
     tabBarBadge: badge?.count ? formatBadgeCount(badge) : undefined,
     tabBarIcon: ({ focused }) => (
       <ThemedIcon
@@ -42,8 +92,10 @@ export function TabNavigator() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const { waitingCount, hasMoreWaiting, unreadConversationCount } = useInboxCounts();
-  const inboxBadge = { count: waitingCount + unreadConversationCount, isLowerBound: hasMoreWaiting };
-  const groupsBadge = { count: useGroupBadgeCount() };
+  const badges: Partial<Record<keyof TabRoutes, BadgeCount>> = {
+    Inbox: { count: waitingCount + unreadConversationCount, isLowerBound: hasMoreWaiting },
+    Groups: { count: useGroupBadgeCount() },
+  };
 
   return (
     <Tab.Navigator
@@ -62,31 +114,14 @@ export function TabNavigator() {
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 3 },
       }}
     >
-      <Tab.Screen
-        name="Inbox"
-        component={InboxScreen}
-        options={createTabOptions(t('inbox.title'), 'message-text-outline', 'message-text', inboxBadge)}
-      />
-      <Tab.Screen
-        name="Groups"
-        component={GroupsScreen}
-        options={createTabOptions(t('groups.title'), 'account-group-outline', 'account-group', groupsBadge)}
-      />
-      <Tab.Screen
-        name="Earnings"
-        component={EarningsScreen}
-        options={createTabOptions(t('earnings.title'), 'chart-box-outline', 'chart-box')}
-      />
-      <Tab.Screen
-        name="Wallet"
-        component={WalletScreen}
-        options={createTabOptions(t('wallet.title'), 'wallet-outline', 'wallet')}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsAndRatesScreen}
-        options={createTabOptions(t('settings.title'), 'cog-outline', 'cog')}
-      />
+      {TABS.map((tab) => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={createTabOptions(tab, t, badges[tab.name])}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, type ColorName } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useColors } from '../../hooks/common/useTheme';
 import { IconCircle } from '../common/IconCircle';
 import { SurfaceCard } from '../common/SurfaceCard';
@@ -17,6 +18,7 @@ interface CallCardProps extends PropsWithChildren {
 /** An opaque card over the video. `children` are its actions. */
 export function CallCard({ icon, color, title, body, children }: CallCardProps) {
   const colors = useColors();
+  useAnnouncement(title);
   return (
     <SurfaceCard style={[styles.card, { borderColor: colors[color] }]}>
       <View style={styles.row}>

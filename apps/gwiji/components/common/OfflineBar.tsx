@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GUTTER } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { useLastUpdateTime } from '../../hooks/common/useLastUpdateTime';
 import { createThemedStyles } from '../../hooks/common/useTheme';
@@ -12,6 +13,7 @@ export function OfflineBar() {
   const styles = useStyles();
   const { formatListTime } = useDateFormatter();
   const lastUpdateTime = useLastUpdateTime();
+  useAnnouncement(t('common.offline'));
 
   return (
     <View aria-live="polite" style={styles.bar}>

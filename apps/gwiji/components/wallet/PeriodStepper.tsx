@@ -1,7 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { type IconName, ThemedIcon } from '../common/ThemedIcon';
 import { Touchable } from '../common/Touchable';
@@ -20,6 +21,12 @@ function StepButton({ icon, label, onPress }: { icon: IconName; label: string; o
   );
 }
 
+function listTexts(node: ReactNode): string[] {
+  return Children.toArray(node).flatMap((child) =>
+    isValidElement<PropsWithChildren>(child) ? listTexts(child.props.children) : String(child),
+  );
+}
+
 /** Shows one day or month between two arrows. An arrow without a handler is disabled. */
 export function PeriodStepper({
   onEarlier,
@@ -28,6 +35,7 @@ export function PeriodStepper({
 }: PropsWithChildren<{ onEarlier?(): void; onLater?(): void }>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(listTexts(children).join(', '), { skipsInitialText: true });
   return (
     <View style={styles.stepper}>
       <StepButton icon="chevron-left" label={t('wallet.earlier')} onPress={onEarlier} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { logFailure } from '../../lib/errors';
 import { IconAction } from '../common/IconAction';
 import { ThemedText } from '../common/ThemedText';
@@ -10,6 +11,8 @@ import { ThemedText } from '../common/ThemedText';
 export function ReferenceRow({ reference }: { reference: string }) {
   const { t } = useTranslation();
   const [isCopied, setIsCopied] = useState(false);
+  const label = t(isCopied ? 'wallet.receipt.referenceCopied' : 'wallet.receipt.reference');
+  useAnnouncement(label, { skipsInitialText: true });
   const copyReference = () =>
     setStringAsync(reference).then(setIsCopied, logFailure('Copying the reference'));
 
@@ -17,7 +20,7 @@ export function ReferenceRow({ reference }: { reference: string }) {
     <View style={styles.row}>
       <View style={styles.text}>
         <ThemedText aria-live="polite" color="textSecondary">
-          {t(isCopied ? 'wallet.receipt.referenceCopied' : 'wallet.receipt.reference')}
+          {label}
         </ThemedText>
         <ThemedText variant="detail">{reference}</ThemedText>
       </View>

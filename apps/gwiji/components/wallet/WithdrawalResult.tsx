@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useWalletTxn } from '../../hooks/wallet/useWalletTxns';
 import { playHapticFeedback } from '../../lib/haptics';
 import { describeWithdrawalState } from '../../lib/wallet/descriptions';
@@ -20,6 +21,9 @@ export function WithdrawalResult({ withdrawalId, onRestart }: { withdrawalId: st
   const withdrawal = txn?.type === 'withdrawal' ? txn : null;
   // The server has accepted the withdrawal, so it counts as pending until its row arrives.
   const state = withdrawal?.state ?? 'pending';
+  const title = t(`wallet.result.${state}`);
+  const body = withdrawal ? describeWithdrawalState(withdrawal, t) : t('wallet.result.pendingBody');
+  useAnnouncement(`${title}. ${body}`);
 
   useEffect(() => {
     if (state !== 'pending') playHapticFeedback(state === 'completed' ? 'success' : 'failure');
@@ -39,11 +43,7 @@ export function WithdrawalResult({ withdrawalId, onRestart }: { withdrawalId: st
       }
     >
       <View aria-live="polite">
-        <StateMessage
-          {...STATE_APPEARANCE[state]}
-          title={t(`wallet.result.${state}`)}
-          body={withdrawal ? describeWithdrawalState(withdrawal, t) : t('wallet.result.pendingBody')}
-        />
+        <StateMessage {...STATE_APPEARANCE[state]} title={title} body={body} />
       </View>
       {withdrawal && state !== 'failed' && <WithdrawalAmounts amounts={withdrawal.breakdown} state={state} />}
       {withdrawal && <WithdrawalDetails txn={withdrawal} />}

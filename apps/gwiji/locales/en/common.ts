@@ -18,6 +18,7 @@ export const common = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   minuteCount: '{{minutes}} min',
+  tabPosition: '{{title}}, tab, {{position}} of {{tabCount}}',
   loading: 'Loading',
   loadFailed: 'We could not load this',
   offline: 'Offline',

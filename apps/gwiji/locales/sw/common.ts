@@ -20,6 +20,7 @@ export const common: typeof english = {
   yesterday: 'Jana',
   tomorrow: 'Kesho',
   minuteCount: 'dak {{minutes}}',
+  tabPosition: '{{title}}, kichupo, {{position}} kati ya {{tabCount}}',
   loading: 'Inapakia',
   loadFailed: 'Tumeshindwa kupakia',
   offline: 'Hakuna mtandao',

@@ -13,6 +13,7 @@ import { AccountMenu } from '../../components/settings/AccountMenu';
 import { STATUS_APPEARANCE } from '../../components/verification/statusAppearance';
 import { VerificationTimeline } from '../../components/verification/VerificationTimeline';
 import { useExpert } from '../../hooks/app/useSession';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function VerificationScreen({ navigation, route }: ScreenProps<'Verification'>) {
@@ -22,6 +23,8 @@ export function VerificationScreen({ navigation, route }: ScreenProps<'Verificat
   const isInReview = status === 'submitted' || status === 'inPerson';
   const isRootScreen = navigation.getState().routes[0]?.key === route.key;
   const Header = isRootScreen ? TitleBar : BackBar;
+  const statusTitle = t(`verification.statuses.${status}.title`);
+  useAnnouncement(statusTitle, { skipsInitialText: true });
 
   function openNextScreen(): void {
     if (status === 'verified') navigation.reset({ routes: [{ name: 'Tabs' }] });
@@ -45,7 +48,7 @@ export function VerificationScreen({ navigation, route }: ScreenProps<'Verificat
         <View aria-live="polite" style={styles.summary}>
           <IconCircle {...STATUS_APPEARANCE[status]} size={72} />
           <ThemedText role="heading" variant="title" align="center">
-            {t(`verification.statuses.${status}.title`)}
+            {statusTitle}
           </ThemedText>
           <ThemedText variant="detail" color="textSecondary" align="center">
             {t(`verification.statuses.${status}.body`)}
