@@ -34,7 +34,7 @@ describe('Wallet', () => {
     await runAction('seedWalletHistory', { expertId });
     await launchAtTab('Wallet');
     await screen.findAllByText('−9,766');
-    await device.setOnline(false);
+    device.setOnline(false);
     await device.restartApp();
     await pressTab('Wallet');
 
@@ -60,6 +60,17 @@ describe('Wallet', () => {
     await launchAtTab('Wallet');
 
     await pressButton('Monthly statement');
+
+    expect((await shareStatement(device)).closingBalanceTzs).toBe(20_000);
+  });
+
+  it('shares a statement after the listen stream has died', async () => {
+    await runAction('topUpWallet', { expertId, amountTzs: 20_000 });
+    await launchAtTab('Wallet');
+    await pressButton('Monthly statement');
+    await screen.findByText('Share statement');
+
+    device.stallStreams();
 
     expect((await shareStatement(device)).closingBalanceTzs).toBe(20_000);
   });

@@ -34,19 +34,23 @@ function relayStream(clientStream, upstreamStream, isListenStream) {
  */
 export async function startGrpcRelay(targetPort) {
   const upstreamSession = connect(`http://${LOOPBACK_HOST}:${targetPort}`);
-  const upstreamStreams = [];
+  const streamPairs = [];
   const server = createServer().listen(0, LOOPBACK_HOST);
   server.on('stream', (clientStream, headers) => {
     const upstreamStream = upstreamSession.request(headers);
-    upstreamStreams.push(upstreamStream);
+    streamPairs.push({ clientStream, upstreamStream });
     relayStream(clientStream, upstreamStream, headers[':path'].endsWith('/Listen'));
   });
   await Promise.all([once(server, 'listening'), once(upstreamSession, 'connect')]);
 
   return {
     port: server.address().port,
+    /** Discards the further requests of each open stream, as a connection does that has died without an error. */
+    stallStreams() {
+      for (const { clientStream } of streamPairs) clientStream.unpipe().resume();
+    },
     async endStreams() {
-      for (const stream of upstreamStreams.splice(0)) stream.end();
+      for (const { upstreamStream } of streamPairs.splice(0)) upstreamStream.end();
       // The answer to a ping follows the frames that were sent before it.
       await new Promise((resolve) => upstreamSession.ping(resolve));
     },

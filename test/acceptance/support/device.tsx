@@ -93,13 +93,19 @@ export async function createDevice() {
     await launchApp();
   }
 
+  // The result of `act` is not returned: awaiting it reopens its queue outside the act environment.
+  function setOnline(isOnline) {
+    act(() => network.setOnline(isOnline));
+  }
+
   return {
     services,
     launchApp,
     closeApp,
     restartApp,
     setAppState,
-    setOnline: (isOnline) => act(() => network.setOnline(isOnline)),
+    setOnline,
+    stallStreams: firestoreRelay.stallStreams,
   };
 }
 

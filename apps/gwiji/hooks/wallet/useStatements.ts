@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchStatement, getFirstCompletedTxnSource } from '../../lib/api/statements';
 import { getMonthRange, listMonthKeys } from '../../lib/wallet/months';
@@ -12,6 +13,8 @@ export function useStatements() {
   const { firebase, expertId } = useSession();
   const { textFileSharing } = useServices();
   const firstTxnList = useLiveList(getFirstCompletedTxnSource(firebase, expertId));
+  // A month that begins while the caller is mounted would shift the selection in `monthKeys`.
+  const [mountedAt] = useState(() => new Date());
 
   const sharing = useAsyncAction(async (monthKey: string) => {
     const statement = await fetchStatement(firebase, expertId, getMonthRange(monthKey));
@@ -24,7 +27,7 @@ export function useStatements() {
 
   return {
     /** Every month since the first transaction, newest first; undefined while unknown. */
-    monthKeys: firstTxnList.items?.flatMap(({ settledAt }) => listMonthKeys(settledAt, new Date())),
+    monthKeys: firstTxnList.items?.flatMap(({ settledAt }) => listMonthKeys(settledAt, mountedAt)),
     loadState: firstTxnList,
     sharing,
   };

@@ -1,4 +1,4 @@
-import { calculateBackoffMs, MINUTE_MS, SECOND_MS } from '@gwiji/domain';
+import { calculateBackoffMs, DomainError, MINUTE_MS, SECOND_MS } from '@gwiji/domain';
 import {
   disableNetwork,
   enableNetwork,
@@ -7,9 +7,13 @@ import {
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
+import pTimeout from 'p-timeout';
 import { logFailure } from '../errors';
+import { convertFirebaseError } from './firebaseErrors';
 
 const STALL_POLICY = { initialDelayMs: 12 * SECOND_MS, maxDelayMs: 2 * MINUTE_MS };
+/** Leaves time for one restart of the streams and the answer after it. */
+const READ_TIMEOUT_MS = 35 * SECOND_MS;
 
 const restartCounts = new WeakMap<Firestore, number>();
 
@@ -44,19 +48,34 @@ export function startStallTimer(firestore: Firestore): () => void {
   return () => clearTimeout(timer);
 }
 
-/** Reads `query` once. `getDocsFromServer` would hang on a dead stream and reject when the streams restart. */
-export function waitForServerSnapshot(query: Query): Promise<QuerySnapshot> {
+/**
+ * Reads `query` once or rejects with a DomainError. `getDocsFromServer` would hang on a dead stream and reject
+ * when the streams restart.
+ */
+export function waitForServerSnapshot(query: Query, timeoutMs = Infinity): Promise<QuerySnapshot> {
   const stopTimer = startStallTimer(query.firestore);
-  return new Promise<QuerySnapshot>((resolve, reject) => {
-    const unsubscribe = onSnapshot(
+  let unsubscribe: () => void;
+  const serverSnapshot = new Promise<QuerySnapshot>((resolve, reject) => {
+    unsubscribe = onSnapshot(
       query,
       { includeMetadataChanges: true },
       (snapshot) => {
-        if (snapshot.metadata.fromCache) return;
-        unsubscribe();
-        resolve(snapshot);
+        if (!snapshot.metadata.fromCache) resolve(snapshot);
       },
-      reject,
+      (error) => reject(convertFirebaseError(error)),
     );
-  }).finally(stopTimer);
+  });
+
+  return pTimeout(serverSnapshot, {
+    milliseconds: timeoutMs,
+    message: new DomainError('unreachable', `The query got no server snapshot in ${timeoutMs} ms.`),
+  }).finally(() => {
+    stopTimer();
+    unsubscribe();
+  });
+}
+
+/** Reads `query` for a user who is waiting, so it rejects with `unreachable` when the server does not answer. */
+export function fetchServerSnapshot(query: Query): Promise<QuerySnapshot> {
+  return waitForServerSnapshot(query, READ_TIMEOUT_MS);
 }

@@ -1,8 +1,8 @@
 import { decodeDocument, type WalletTxn } from '@gwiji/domain';
-import { getDocsFromServer, limit, orderBy, query, startAfter, where, type Query } from 'firebase/firestore';
+import { limit, orderBy, query, startAfter, where, type Query } from 'firebase/firestore';
 import type { FirebaseConnection } from '../../services/firebaseConnection';
+import { fetchServerSnapshot } from './connection';
 import { queryByExpert } from './experts';
-import { throwDomainError } from './firebaseErrors';
 import { createBoundedSource } from './sources';
 import { fetchSum } from './wallet';
 
@@ -32,7 +32,7 @@ async function fetchAllTxns(txnQuery: Query): Promise<CompletedTxn[]> {
   const txns: CompletedTxn[] = [];
   let pageQuery = query(txnQuery, limit(PAGE_SIZE));
   while (true) {
-    const { docs } = await getDocsFromServer(pageQuery).catch(throwDomainError);
+    const { docs } = await fetchServerSnapshot(pageQuery);
     txns.push(...docs.map((snapshot) => decodeDocument<CompletedTxn>(snapshot.id, snapshot.data())));
     if (docs.length < PAGE_SIZE) return txns;
     pageQuery = query(pageQuery, startAfter(docs.at(-1)));
