@@ -104,7 +104,7 @@ describe('an incoming call', () => {
     const booking = await launchWithBooking();
     await ringExpert(booking);
 
-    await booking.device.setOnline(false);
+    booking.device.setOnline(false);
 
     expect(await screen.findByText('You are offline. Connect to the internet to answer.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();

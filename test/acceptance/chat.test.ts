@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import * as dates from '../../apps/gwiji/lib/dates';
@@ -71,9 +71,10 @@ describe('chat', () => {
     expect(formatClockTime).toHaveBeenCalled();
     formatClockTime.mockClear();
 
-    await enterText('Reply', 'I');
-    await screen.findByRole('button', { name: 'Send' });
+    // Nothing is awaited, so no snapshot can cause a render between the keystroke and the assertion.
+    fireEvent.changeText(screen.getByLabelText('Reply'), 'I');
 
+    expect(screen.getByRole('button', { name: 'Send' })).toBeVisible();
     expect(formatClockTime).not.toHaveBeenCalled();
   });
 

@@ -107,7 +107,7 @@ describe('join requests', () => {
     await openGroupTab('Requests');
     await screen.findByText('Neema Kimaro');
 
-    await device.setOnline(false);
+    device.setOnline(false);
 
     expect(await screen.findByText('Connect to the internet to answer.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();

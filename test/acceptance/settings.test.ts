@@ -27,7 +27,7 @@ describe('partner ID', () => {
     await enterText('Your partner ID', partnerId);
     await pressButton('Link ID');
     await screen.findByText('Linked');
-    await waitFor(() => expect(screen.queryByText('Link ID')).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText('Link ID').length).toBe(0));
     return async () => (await runAction('getDocument', { path: `experts/${expertId}` })).partnerId;
   }
 
@@ -53,7 +53,8 @@ describe('media storage', () => {
     const { device, threadId } = await launchInThread();
     const { blobsByPath } = device.services.fileTransfer;
     await runAction('sendStudentMedia', { threadId, type: 'photo' });
-    await waitFor(() => expect(blobsByPath.size).toBeGreaterThan(0));
+    await screen.findByRole('button', { name: 'Open photo' });
+    expect(blobsByPath.size).toBe(1);
     await pressButton('Back');
 
     await pressTab('Settings');
