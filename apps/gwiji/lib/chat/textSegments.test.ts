@@ -7,6 +7,8 @@ describe('splitAtLinks', () => {
     ['Soma https://example.org/a?b=1.', 'https://example.org/a?b=1'],
     ['(www.example.ac.tz)', 'https://www.example.ac.tz'],
     ['Write to amina@example.com', 'mailto:amina@example.com'],
+    ['Angalia example.org', 'https://example.org'],
+    ['http://192.0.2.1/notes', 'http://192.0.2.1/notes'],
   ])('finds the address in "%s"', (text, expectedUrl) => {
     expect(getUrls(text)).toEqual([expectedUrl]);
   });
