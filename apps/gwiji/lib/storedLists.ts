@@ -1,5 +1,5 @@
 import { getFinishedCallsSource } from './api/calls';
-import { getSlotsSource } from './api/experts';
+import { getPublicProfileSource, getSlotsSource } from './api/experts';
 import { getGroupsSource } from './api/groups';
 import { getActiveThreadsSource, getWaitingThreadsSource } from './api/threads';
 import { getEarningsTotalsSource, getWalletSource, getWalletTxnsSource } from './api/wallet';
@@ -16,17 +16,18 @@ export function preloadInboxLists({ queryCache, firebase, expertId }: Session): 
   loadStoredLists(queryCache, [
     getWaitingThreadsSource(firebase, expertId),
     getActiveThreadsSource(firebase, expertId),
-    getSlotsSource(firebase, expertId),
-    getGroupsSource(firebase, expertId, 'open'),
+    getPublicProfileSource(firebase, expertId),
   ]);
 }
 
 export function preloadOtherTabLists({ queryCache, firebase, expertId }: Session): void {
   loadStoredLists(queryCache, [
+    getGroupsSource(firebase, expertId, 'open'),
     getGroupsSource(firebase, expertId, 'archived'),
     getEarningsTotalsSource(firebase, expertId),
     getFinishedCallsSource(firebase, expertId, 'recent'),
     getWalletSource(firebase, expertId),
     getWalletTxnsSource(firebase, expertId),
+    getSlotsSource(firebase, expertId),
   ]);
 }

@@ -8,7 +8,7 @@ import { formatBadgeCount, type BadgeCount } from '../components/common/CountBad
 import { ThemedIcon, type IconName } from '../components/common/ThemedIcon';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../constants/theme';
 import { useColors } from '../hooks/common/useTheme';
-import { useGroupBadgeCount } from '../hooks/groups/useGroups';
+import { useGroupBadge } from '../hooks/groups/useGroups';
 import { useInboxCounts } from '../hooks/inbox/useThreadLists';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
@@ -94,7 +94,7 @@ export function TabNavigator() {
   const { waitingCount, hasMoreWaiting, unreadConversationCount } = useInboxCounts();
   const badges: Partial<Record<keyof TabRoutes, BadgeCount>> = {
     Inbox: { count: waitingCount + unreadConversationCount, isLowerBound: hasMoreWaiting },
-    Groups: { count: useGroupBadgeCount() },
+    Groups: useGroupBadge(),
   };
 
   return (

@@ -1,20 +1,15 @@
 import type { BookingStatus } from '@gwiji/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createTint, MIN_TOUCH_SIZE, RADIUS, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/common/useTheme';
 import { useBookingStatus } from '../../hooks/inbox/useBookingStatus';
-import { useScheduleSummary } from '../../hooks/profile/useScheduleSummary';
 import { formatMinuteOfDay } from '../../lib/dates';
-import { BottomSheet } from '../common/BottomSheet';
-import { MenuRow } from '../common/MenuRow';
-import { RowGroup } from '../common/SurfaceCard';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
-import { PauseBookingsCard } from '../settings/PauseBookingsCard';
+import { BookingStatusSheet } from './BookingStatusSheet';
 
 const BOOKING_STATUS_COLORS: Record<BookingStatus['kind'], ColorName> = {
   open: 'success',
@@ -25,10 +20,8 @@ const BOOKING_STATUS_COLORS: Record<BookingStatus['kind'], ColorName> = {
 /** Shows whether the expert is open, closed or paused, and opens the controls for it. */
 export function BookingStatusButton() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const colors = useColors();
   const status = useBookingStatus();
-  const scheduleSummary = useScheduleSummary();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!status) return null;
 
@@ -37,11 +30,6 @@ export function BookingStatusButton() {
     status.kind === 'open' && status.closingMinute !== null
       ? t('inbox.openUntil', { time: formatMinuteOfDay(status.closingMinute) })
       : t(`inbox.bookingStatuses.${status.kind}.label`);
-
-  function openAvailability(): void {
-    setIsSheetOpen(false);
-    navigation.navigate('Availability');
-  }
 
   return (
     <>
@@ -55,18 +43,7 @@ export function BookingStatusButton() {
         </View>
       </Touchable>
       {isSheetOpen && (
-        <BottomSheet title={label} onDismiss={() => setIsSheetOpen(false)}>
-          <ThemedText color="textSecondary">{t(`inbox.bookingStatuses.${status.kind}.body`)}</ThemedText>
-          <PauseBookingsCard />
-          <RowGroup>
-            <MenuRow
-              icon="calendar-clock-outline"
-              title={t('availability.title')}
-              value={scheduleSummary}
-              onPress={openAvailability}
-            />
-          </RowGroup>
-        </BottomSheet>
+        <BookingStatusSheet title={label} statusKind={status.kind} onDismiss={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import type { Group } from '@gwiji/domain';
-import { getGroupSource, getGroupsSource } from '../../lib/api/groups';
+import { getGroupSource, getGroupsSource, getUnreadGroupsSource } from '../../lib/api/groups';
+import { getUrgentJoinRequestsSource } from '../../lib/api/memberships';
 import { useSession } from '../app/useSession';
 import { useLiveDocument, useLiveList, type ListResult } from '../common/useLiveList';
 
@@ -34,8 +35,12 @@ export function useGroup(groupId: string) {
 }
 
 /** Counts what needs the expert: join requests, and groups that have unread messages and are not muted. */
-export function useGroupBadgeCount(): number {
-  const groups = useGroups('open').items ?? [];
-  const unreadGroups = groups.filter(({ expertUnreadCount, isMuted }) => expertUnreadCount > 0 && !isMuted);
-  return groups.reduce((count, { requestCount }) => count + requestCount, unreadGroups.length);
+export function useGroupBadge() {
+  const { firebase, expertId } = useSession();
+  const requests = useLiveList(getUrgentJoinRequestsSource(firebase, expertId));
+  const unreadGroups = useLiveList(getUnreadGroupsSource(firebase, expertId));
+  return {
+    count: (requests.items?.length ?? 0) + (unreadGroups.items?.length ?? 0),
+    isLowerBound: requests.hasMore || unreadGroups.hasMore,
+  };
 }

@@ -1,7 +1,7 @@
 import type { PushMessage } from '@gwiji/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getUrgentJoinRequestsSource } from '../../lib/api/notifications';
+import { getUrgentJoinRequestsSource } from '../../lib/api/memberships';
 import { logFailure } from '../../lib/errors';
 import { planReminders } from '../../lib/notifications/reminders';
 import { useServices } from '../app/useRuntime';

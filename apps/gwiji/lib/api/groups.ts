@@ -5,6 +5,9 @@ import { queryByExpert } from './experts';
 import { throwDomainError } from './firebaseErrors';
 import { createDocumentSource, createPagedSource } from './sources';
 
+/** The first page is read at every launch, for the tab badge. */
+const UNREAD_PAGE_SIZE = 5;
+
 /** Most recently active first. The open groups fit in the first page. */
 export function getGroupsSource(firebase: FirebaseConnection, expertId: string, status: 'open' | 'archived') {
   return createPagedSource<Group>({
@@ -16,6 +19,21 @@ export function getGroupsSource(firebase: FirebaseConnection, expertId: string, 
     orderField: 'lastMessageAt',
     direction: 'desc',
     pageSize: MAX_GROUP_COUNT,
+  });
+}
+
+/** The groups that have unread messages and are not muted. */
+export function getUnreadGroupsSource(firebase: FirebaseConnection, expertId: string) {
+  return createPagedSource<Group>({
+    key: 'groups:unread',
+    baseQuery: query(
+      queryByExpert(firebase, 'groups', expertId),
+      where('isMuted', '==', false),
+      where('expertUnreadCount', '>', 0),
+    ),
+    orderField: 'expertUnreadCount',
+    direction: 'desc',
+    pageSize: UNREAD_PAGE_SIZE,
   });
 }
 

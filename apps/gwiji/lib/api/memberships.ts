@@ -12,6 +12,9 @@ import { createDocumentSource, createPagedSource } from './sources';
 
 const MEMBER_PAGE_SIZE = 25;
 
+/** The first page is read at every launch, for the tab badge and the reminders. */
+const URGENT_PAGE_SIZE = 5;
+
 interface MembershipFilter {
   expertId: string;
   groupId: string;
@@ -34,6 +37,17 @@ export function getJoinRequestsSource(firebase: FirebaseConnection, expertId: st
     orderField: 'responseDeadlineAt',
     direction: 'asc',
     pageSize: MAX_RESPONSE_BATCH_SIZE,
+  });
+}
+
+/** The join requests that are refunded first, over all of the expert's groups. */
+export function getUrgentJoinRequestsSource(firebase: FirebaseConnection, expertId: string) {
+  return createPagedSource<JoinRequest>({
+    key: 'memberships:urgent',
+    baseQuery: query(queryByExpert(firebase, 'memberships', expertId), where('state', '==', 'requested')),
+    orderField: 'responseDeadlineAt',
+    direction: 'asc',
+    pageSize: URGENT_PAGE_SIZE,
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ExpertNotification, JoinRequest, NotificationPreference } from '@gwiji/domain';
+import type { ExpertNotification, NotificationPreference } from '@gwiji/domain';
 import {
   arrayRemove,
   arrayUnion,
@@ -16,9 +16,8 @@ import { queryByExpert } from './experts';
 import { createBoundedSource } from './sources';
 import { commitWrites } from './writes';
 
-// Both lists are read at launch, beside those of Inbox.
+/** The list is read at launch, beside those of Inbox. */
 const DELIVERY_BATCH_SIZE = 5;
-const REMINDED_REQUEST_COUNT = 5;
 
 /** The oldest notifications without `receivedAt`. Acknowledging them brings the next ones into the list. */
 export function getUnreceivedNotificationsSource(firebase: FirebaseConnection, expertId: string) {
@@ -30,19 +29,6 @@ export function getUnreceivedNotificationsSource(firebase: FirebaseConnection, e
       orderBy('createdAt'),
     ),
     DELIVERY_BATCH_SIZE,
-  );
-}
-
-/** The join requests that are refunded first, over all of the expert's groups. */
-export function getUrgentJoinRequestsSource(firebase: FirebaseConnection, expertId: string) {
-  return createBoundedSource<JoinRequest>(
-    'memberships:urgent',
-    query(
-      queryByExpert(firebase, 'memberships', expertId),
-      where('state', '==', 'requested'),
-      orderBy('responseDeadlineAt'),
-    ),
-    REMINDED_REQUEST_COUNT,
   );
 }
 
