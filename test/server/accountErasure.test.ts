@@ -9,6 +9,7 @@ import { getOrCreateExpertId } from '../../functions/src/auth/signInContacts';
 import { rejectCall } from '../../functions/src/calls/ringing';
 import { processDeadlines } from '../../functions/src/deadlines/processDeadlines';
 import { createGroup } from '../../functions/src/groups/createGroup';
+import { reserveUploadQuota } from '../../functions/src/media/uploadQuota';
 import { reviewExpert } from '../../functions/src/profiles/reviewExpert';
 import { submitProfile } from '../../functions/src/profiles/submitProfile';
 import { closeThread } from '../../functions/src/threads/closeThread';
@@ -37,6 +38,7 @@ async function createProfile(services) {
     await services.firestore.collection(path).add({ expertId, body: NAME });
   }
   await services.firestore.doc(`fallbackCounts/${expertId}`).set({ count: 1 });
+  await reserveUploadQuota(services, expertId, 1_000);
   return expertId;
 }
 

@@ -19,7 +19,7 @@ const PERSONAL_COLLECTIONS = [
 ];
 
 /** Collections in which the document whose id is the `expertId` is deleted. */
-const COUNTER_COLLECTIONS = ['destinationLookups', 'fallbackCounts'];
+const COUNTER_COLLECTIONS = ['destinationLookups', 'fallbackCounts', 'uploadedMegabytes'];
 
 async function deleteAuthUser(auth: Auth, uid: string): Promise<void> {
   try {

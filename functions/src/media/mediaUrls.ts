@@ -11,14 +11,16 @@ import {
 import { isObjectReported } from '../accounts/abuseReports';
 import type { ServerServices } from '../services/serverServices';
 import { getMediaAccess } from './mediaAccess';
+import { reserveUploadQuota } from './uploadQuota';
 
 /** The server names each object, so a caller cannot replace a file that was reviewed or sent. */
 export async function createUploadUrl(
-  { firestore, mediaStore, clock }: ServerServices,
+  services: ServerServices,
   callerId: string,
   { contentType, sizeBytes, ...directory }: CreateUploadUrlRequest,
   role: Role,
 ): Promise<CallableResponse<'createUploadUrl'>> {
+  const { firestore, mediaStore, clock } = services;
   const access = await getMediaAccess(firestore, { id: callerId, role }, directory, clock.getNow());
   if (access !== 'write') {
     throw new DomainError(
@@ -26,6 +28,8 @@ export async function createUploadUrl(
       `Caller has ${access} access to ${directory.scope}/${directory.ownerId}; expected write.`,
     );
   }
+  await reserveUploadQuota(services, callerId, sizeBytes);
+
   const objectPath = buildObjectPath(directory, randomUUID());
   return { objectPath, ...(await mediaStore.createUploadTarget({ objectPath, contentType, sizeBytes })) };
 }

@@ -6,6 +6,7 @@ import { migrateDatabase } from '../cache/migrations';
 import { Outbox } from './outbox';
 
 const UPLOAD_FAILURE = new DomainError('uploadFailed', 'Connection reset.');
+const UPLOAD_LIMIT_REFUSAL = new DomainError('uploadLimitReached', 'The daily quota is used.');
 let dependencies;
 
 beforeEach(async () => {
@@ -99,6 +100,30 @@ describe('Outbox', () => {
 
     expect(dependencies.uploadMedia).toHaveBeenCalledTimes(2);
     expect(await dependencies.table.listValues()).toMatchObject([{ errorCode: 'uploadFailed' }]);
+  });
+
+  it('marks an upload over the daily limit as failed at its first attempt', async () => {
+    dependencies.uploadMedia.mockRejectedValueOnce(UPLOAD_LIMIT_REFUSAL);
+
+    await addPhoto(await startOutbox());
+    await runRetries();
+
+    expect(await dependencies.table.listValues()).toMatchObject([
+      { filePath: 'document/photo.jpg', errorCode: 'uploadLimitReached' },
+    ]);
+  });
+
+  it('sends an upload that was over the daily limit when the user retries it', async () => {
+    dependencies.uploadMedia.mockRejectedValueOnce(UPLOAD_LIMIT_REFUSAL);
+    const outbox = await startOutbox();
+    await addPhoto(outbox);
+    await runRetries();
+    const [failedEntry] = await dependencies.table.listValues();
+
+    await outbox.retryEntry(failedEntry);
+    await runRetries();
+
+    expect(getAttemptedBodies()).toEqual(['photo']);
   });
 
   it('keeps an upload queued when the phone went offline during it', async () => {

@@ -28,6 +28,7 @@ export const media = {
     playbackFailed: 'This phone cannot play this recording.',
     uploadFailed: 'The upload failed. Check your connection and try again.',
     uploadCancelled: 'Not sent: you cancelled the upload.',
+    uploadLimitReached: 'Not sent: this file goes over today’s upload limit. Try again tomorrow.',
     downloadFailed: 'The download failed. Check your connection and try again.',
   },
 };

@@ -29,6 +29,7 @@ export const media: typeof english = {
     playbackFailed: 'Simu hii haiwezi kucheza rekodi hii.',
     uploadFailed: 'Upakiaji umeshindikana. Kagua mtandao wako kisha ujaribu tena.',
     uploadCancelled: 'Haujatumwa: umeghairi upakiaji.',
+    uploadLimitReached: 'Halijatumwa: faili hili linazidi kikomo cha kupakia cha leo. Jaribu tena kesho.',
     downloadFailed: 'Upakuaji umeshindikana. Kagua mtandao wako kisha ujaribu tena.',
   },
 };

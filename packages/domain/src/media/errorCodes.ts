@@ -11,5 +11,6 @@ export const MEDIA_ERROR_CODES = [
   'playbackFailed',
   'uploadFailed',
   'uploadCancelled',
+  'uploadLimitReached',
   'downloadFailed',
 ] as const;
