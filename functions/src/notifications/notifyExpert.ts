@@ -12,7 +12,7 @@ import {
   type ExpertNotification,
 } from '@gwiji/domain';
 import * as logger from 'firebase-functions/logger';
-import { getExpertCollection } from '../profiles/experts';
+import { findExpert } from '../profiles/experts';
 import { runTransaction } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getNotificationCollection, type NotificationEvent } from './notifications';
@@ -61,8 +61,9 @@ async function pushToDevice(
 
 /** Writes and pushes the notification of `event` once, unless the expert is deleted or has turned its type off. */
 export async function notifyExpert(services: ServerServices, event: NotificationEvent): Promise<void> {
-  const created = await runTransaction(services, async ({ firestore, transaction }) => {
-    const expert = (await transaction.get(getExpertCollection(firestore).doc(event.expertId))).data();
+  const created = await runTransaction(services, async (context) => {
+    const { firestore, transaction } = context;
+    const expert = await findExpert(context, event.expertId);
     if (!expert || !isPreferenceEnabled(expert, NOTIFICATION_TYPES[event.type].preference)) return null;
 
     const notification = buildNotification(event, expert);

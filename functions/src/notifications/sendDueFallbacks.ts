@@ -2,7 +2,7 @@ import { isPreferenceEnabled, MAX_FALLBACKS_PER_DAY, type ExpertNotification } f
 import { sendToContact, type ContactMessage } from '../auth/contactMessages';
 import { findSignInContact } from '../auth/signInContacts';
 import { processDueRecords } from '../deadlines/dueRecords';
-import { getExpertCollection } from '../profiles/experts';
+import { findExpert } from '../profiles/experts';
 import { reserveDailyUse, type DailyLimit } from '../runtime/dailyLimits';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
@@ -20,7 +20,7 @@ async function claimFallback(
   const notification = (await transaction.get(reference)).data();
   if (!notification?.fallbackAt || !notification.fallbackText) return null;
 
-  const expert = (await transaction.get(getExpertCollection(firestore).doc(expertId))).data();
+  const expert = await findExpert(context, expertId);
   const isEnabled = expert !== undefined && isPreferenceEnabled(expert, 'contactFallback');
   const shouldSend =
     !notification.receivedAt && isEnabled && (await reserveDailyUse(context, FALLBACK_LIMIT, expertId));

@@ -29,6 +29,7 @@ export const STATUS_BY_EVENT_RESULT = {
   unknownExpert: 404,
   amountMismatch: 409,
   topUpIdReused: 409,
+  expertNeverVerified: 409,
 };
 export type PaymentEventResult = keyof typeof STATUS_BY_EVENT_RESULT;
 

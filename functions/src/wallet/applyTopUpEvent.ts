@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import type { PaymentEventResult, TopUpEvent } from '../payments/paymentEvents';
-import { getExpertCollection } from '../profiles/experts';
+import { findExpert } from '../profiles/experts';
 import { runTransaction } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getWalletTxnCollection, recordTopUp } from './ledger';
@@ -20,7 +20,11 @@ export function applyTopUpEvent(
       logger.error(`Top-up ${topUpId} was recorded with a different expertId or amountTzs.`);
       return 'topUpIdReused';
     }
-    if (!(await transaction.get(getExpertCollection(firestore).doc(expertId))).exists) return 'unknownExpert';
+
+    const expert = await findExpert(context, expertId);
+    if (!expert) return 'unknownExpert';
+    // An expert who was never verified cannot add a payout method, so the money could never leave the wallet.
+    if (!expert.verifiedAt) return 'expertNeverVerified';
 
     recordTopUp(context, { id: rowId, expertId, amountTzs, refId: topUpId });
     return 'accepted';
