@@ -1,7 +1,6 @@
 import type { PurchaseResponse } from '@gwiji/domain';
-import { getDataOrThrow } from '../runtime/collections';
-import { calculateSha256 } from '../runtime/digests';
-import { runTransaction, type TransactionContext } from '../runtime/transaction';
+import { deriveDocumentId } from '../runtime/digests';
+import { awaitReads, runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { executeTransfer } from './executeTransfer';
 import { getPlatformConfig } from './platformConfig';
@@ -9,7 +8,7 @@ import type { PurchaseKind } from './purchaseKinds';
 import { assertSameRequest, calculateRequestHash } from './requestHashes';
 import { getStudentSummary } from './students';
 import {
-  assertCredit,
+  assertOperation,
   createInitialProgress,
   createTransfer,
   getTransferCollection,
@@ -25,7 +24,7 @@ export type Order<Kind extends PurchaseKind> = Pick<
 type CreateOrder<Kind extends PurchaseKind> = (context: TransactionContext) => Promise<Order<Kind>>;
 
 export function getPaymentId(studentId: string, requestId: string): string {
-  return `pay_${calculateSha256(`${studentId}/${requestId}`).slice(0, 24)}`;
+  return `pay_${deriveDocumentId(studentId, requestId)}`;
 }
 
 function getPurchaseState({ state, isFulfilled }: CreditTransfer): PurchaseResponse['state'] {
@@ -46,14 +45,11 @@ export async function executePurchase<Kind extends PurchaseKind>(
     const existingTransfer = (await context.transaction.get(reference)).data();
     if (existingTransfer) return existingTransfer;
 
-    const reads = [
+    const [student, { feeBasisPoints }, order] = await awaitReads([
       getStudentSummary(context, studentId),
       getPlatformConfig(context),
       createOrder(context),
-    ] as const;
-    // A read that follows a rollback would open a new transaction and hold its locks until that expires.
-    await Promise.allSettled(reads);
-    const [student, { feeBasisPoints }, order] = await Promise.all(reads);
+    ]);
     return createTransfer<CreditTransfer>(context, {
       ...order,
       ...createInitialProgress(context.now),
@@ -68,9 +64,7 @@ export async function executePurchase<Kind extends PurchaseKind>(
   });
   assertSameRequest(transfer, request);
 
-  await executeTransfer(services, transfer);
-
-  const payment = getDataOrThrow(await reference.get());
-  assertCredit(payment);
+  const payment = await executeTransfer(services, transfer);
+  assertOperation(payment, 'credit');
   return { state: getPurchaseState(payment), paymentId, refId: payment.refId };
 }

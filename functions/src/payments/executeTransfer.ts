@@ -1,9 +1,11 @@
+import * as logger from 'firebase-functions/logger';
 import type { PaymentsGateway, TransferResult } from '../services/paymentsGateway';
 import type { ServerServices } from '../services/serverServices';
 import { settleTransfer } from './settleTransfer';
 import type { PaymentTransfer } from './transfers';
 
-function sendToGateway(gateway: PaymentsGateway, transfer: PaymentTransfer): Promise<TransferResult> {
+/** Repeating the request of a transfer returns its current state at the gateway. */
+export function sendToGateway(gateway: PaymentsGateway, transfer: PaymentTransfer): Promise<TransferResult> {
   const { id: transferId, expertId, amountTzs } = transfer;
   switch (transfer.operation) {
     case 'credit':
@@ -21,10 +23,34 @@ function sendToGateway(gateway: PaymentsGateway, transfer: PaymentTransfer): Pro
   }
 }
 
-/** Sends a committed transfer to the gateway if it is pending. Never call this inside a transaction. */
-export async function executeTransfer(services: ServerServices, transfer: PaymentTransfer): Promise<void> {
-  if (transfer.state !== 'pending') return;
-  await applyTransferResult(services, transfer.id, await sendToGateway(services.paymentsGateway, transfer));
+/** Settles a transfer, executes the refund that its settlement may create and returns the settled transfer. */
+async function applyTransferResult(
+  services: ServerServices,
+  transferId: string,
+  result: TransferResult,
+): Promise<PaymentTransfer> {
+  const { transfer, refund } = await settleTransfer(services, transferId, result);
+  if (refund) await executeTransfer(services, refund);
+  return transfer;
+}
+
+/**
+ * Sends a committed transfer to the gateway if it is pending, and returns it with its new state. If the
+ * settlement fails, the transfer stays pending for `retryDueTransfers`. Never call this inside a transaction.
+ */
+export async function executeTransfer(
+  services: ServerServices,
+  transfer: PaymentTransfer,
+): Promise<PaymentTransfer> {
+  if (transfer.state !== 'pending') return transfer;
+
+  const result = await sendToGateway(services.paymentsGateway, transfer);
+  try {
+    return await applyTransferResult(services, transfer.id, result);
+  } catch (error) {
+    logger.error(`Settling transfer ${transfer.id} with result ${result.state} failed.`, error);
+    return transfer;
+  }
 }
 
 export async function executeTransfers(
@@ -50,14 +76,4 @@ export async function applyReportedResult(
     transfer.id,
     currentResult?.state === 'completed' ? currentResult : reportedResult,
   );
-}
-
-/** Settles a transfer and executes the refund that its settlement may create. */
-async function applyTransferResult(
-  services: ServerServices,
-  transferId: string,
-  result: TransferResult,
-): Promise<void> {
-  const refund = await settleTransfer(services, transferId, result);
-  if (refund) await executeTransfer(services, refund);
 }

@@ -1,13 +1,21 @@
 import type { RefundReason } from '@gwiji/domain';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import type { TransactionContext } from '../runtime/transaction';
 import { recordEarningsChange } from '../wallet/ledger';
 import {
   createInitialProgress,
   createTransfer,
+  getTransferCollection,
   updateTransfer,
   type CreditTransfer,
+  type PaymentTransfer,
   type RefundTransfer,
 } from './transfers';
+
+/** Matches every transfer that attempts the refund `refundId`. */
+export function getAttemptQuery(firestore: Firestore, refundId: string): Query<PaymentTransfer> {
+  return getTransferCollection(firestore).where('refundId', '==', refundId);
+}
 
 /** Records that `amountTzs` of `payment` goes back to the student. It does not touch the wallet. */
 export function createRefundTransfer(

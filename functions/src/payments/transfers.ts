@@ -48,8 +48,11 @@ export interface CreditTransfer<Kind extends PurchaseKind = PurchaseKind> extend
   refundedTzs: number;
 }
 
-export interface RefundTransfer extends TransferBase {
+/** One attempt to return money to a student. */
+export interface RefundTransfer extends Omit<TransferBase, 'state'> {
   operation: 'refund';
+  /** `cancelled`: another attempt completed while this one was pending, so it is never sent again. */
+  state: SettlementState | 'cancelled';
   studentId: string;
   paymentId: string;
   /** Id of the first transfer of this refund. A failed refund is retried as a new transfer. */
@@ -103,13 +106,16 @@ export async function getTransfer(
 
 export async function getPayment(context: TransactionContext, paymentId: string): Promise<CreditTransfer> {
   const transfer = await getTransfer(context, paymentId);
-  assertCredit(transfer);
+  assertOperation(transfer, 'credit');
   return transfer;
 }
 
-export function assertCredit(transfer: PaymentTransfer): asserts transfer is CreditTransfer {
-  if (transfer.operation !== 'credit') {
-    throw new Error(`Transfer ${transfer.id} has operation ${transfer.operation}; expected credit.`);
+export function assertOperation<Operation extends PaymentTransfer['operation']>(
+  transfer: PaymentTransfer,
+  operation: Operation,
+): asserts transfer is Extract<PaymentTransfer, { operation: Operation }> {
+  if (transfer.operation !== operation) {
+    throw new Error(`Transfer ${transfer.id} has operation ${transfer.operation}; expected ${operation}.`);
   }
 }
 
@@ -119,4 +125,15 @@ export function updateTransfer(
   fields: Partial<PaymentTransfer>,
 ): void {
   transaction.update(getTransferCollection(firestore).doc(transferId), fields);
+}
+
+export function isTransferDue({ nextAttemptAt }: PaymentTransfer, now: Date): boolean {
+  return nextAttemptAt !== null && nextAttemptAt <= now;
+}
+
+export function postponeTransfer(context: TransactionContext, { id, attemptCount }: PaymentTransfer): void {
+  updateTransfer(context, id, {
+    attemptCount: attemptCount + 1,
+    nextAttemptAt: getNextAttemptAt(context.now, attemptCount + 1),
+  });
 }

@@ -8,6 +8,15 @@ export interface TransactionContext {
   now: Date;
 }
 
+/**
+ * Like `Promise.all`, but it waits for every read and then rejects with the first error in array order.
+ * A read that starts after a rollback would open a new transaction and hold its locks until that expires.
+ */
+export async function awaitReads<Reads extends readonly unknown[] | []>(reads: Reads) {
+  await Promise.allSettled(reads);
+  return Promise.all(reads);
+}
+
 export function runTransaction<T>(
   { firestore, clock }: Pick<ServerServices, 'firestore' | 'clock'>,
   callback: (context: TransactionContext) => Promise<T>,

@@ -4,7 +4,7 @@ import {
   type PayoutMethod,
   type RenamePayoutMethodRequest,
 } from '@gwiji/domain';
-import { defineCollection } from '../runtime/collections';
+import { defineCollection, getDataOrThrow } from '../runtime/collections';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 
@@ -43,6 +43,13 @@ export async function getOwnedPayoutMethod(
     );
   }
   return method;
+}
+
+export async function getPayoutToken(
+  { firestore, transaction }: TransactionContext,
+  payoutMethodId: string,
+): Promise<string> {
+  return getDataOrThrow(await transaction.get(getPayoutTokenCollection(firestore).doc(payoutMethodId))).token;
 }
 
 export function updatePayoutMethod(
