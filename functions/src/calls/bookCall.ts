@@ -1,9 +1,26 @@
 import { DomainError, type BookCallRequest, type PurchaseResponse } from '@gwiji/domain';
 import { executePurchase } from '../payments/executePurchase';
-import { assertExpectedPrice, getBookableExpert } from '../payments/saleChecks';
+import { assertExpectedPrice, getBookableExpert, type Sale } from '../payments/saleChecks';
+import { awaitReads, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getCallCollection } from './calls';
 import { assertTimeFree, resolveScheduledAt } from './reservations';
+
+/** Returns the rate per minute, or throws the reason why the expert does not sell `minutes` at that price. */
+async function getBookableRateTzs(
+  context: TransactionContext,
+  sale: Sale,
+  { minutes, expectedPriceTzs }: BookCallRequest,
+): Promise<number> {
+  const { callRatePerMinTzs, minCallMinutes } = await getBookableExpert(context, sale);
+  if (minutes < minCallMinutes) {
+    throw new DomainError('callTooShort', `minutes is ${minutes}; expected at least ${minCallMinutes}.`, {
+      minCallMinutes,
+    });
+  }
+  assertExpectedPrice(minutes * callRatePerMinTzs, expectedPriceTzs);
+  return callRatePerMinTzs;
+}
 
 /** Charges `minutes` at the expert's rate. The call is created when the payment completes. */
 export function bookCall(
@@ -11,32 +28,23 @@ export function bookCall(
   studentId: string,
   request: BookCallRequest,
 ): Promise<PurchaseResponse> {
-  const { expertId, minutes, expectedPriceTzs } = request;
+  const { expertId, minutes } = request;
 
   return executePurchase<'call'>(services, studentId, request, async (context) => {
-    const scheduledAt = resolveScheduledAt(new Date(request.scheduledAt ?? context.now), context.now);
-    const { callRatePerMinTzs, minCallMinutes } = await getBookableExpert(context, {
-      expertId,
-      studentId,
-      startsAt: scheduledAt,
-    });
-    if (minutes < minCallMinutes) {
-      throw new DomainError('callTooShort', `minutes is ${minutes}; expected at least ${minCallMinutes}.`, {
-        minCallMinutes,
-      });
-    }
-    const amountTzs = minutes * callRatePerMinTzs;
-    assertExpectedPrice(amountTzs, expectedPriceTzs);
     const callId = getCallCollection(context.firestore).doc().id;
-    await assertTimeFree(context, { callId, expertId, scheduledAt, minutes });
+    const scheduledAt = resolveScheduledAt(new Date(request.scheduledAt ?? context.now), context.now);
+    const [ratePerMinTzs] = await awaitReads([
+      getBookableRateTzs(context, { expertId, studentId, startsAt: scheduledAt }, request),
+      assertTimeFree(context, { callId, expertId, scheduledAt, minutes }),
+    ]);
 
     return {
       expertId,
-      amountTzs,
+      amountTzs: minutes * ratePerMinTzs,
       refId: callId,
       source: 'call',
       purchaseKind: 'call',
-      purchaseDetails: { scheduledAt, minutes, ratePerMinTzs: callRatePerMinTzs },
+      purchaseDetails: { scheduledAt, minutes, ratePerMinTzs },
     };
   });
 }

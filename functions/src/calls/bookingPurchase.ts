@@ -2,7 +2,7 @@ import { sumCallPayments } from '@gwiji/domain';
 import type { PurchaseHandler } from '../payments/purchaseHandler';
 import { getBookableExpert } from '../payments/saleChecks';
 import type { CreditTransfer } from '../payments/transfers';
-import type { TransactionContext } from '../runtime/transaction';
+import { awaitReads, type TransactionContext } from '../runtime/transaction';
 import { getThreadCollection } from '../threads/threads';
 import { toCallPayment } from './callPayments';
 import { saveOpenCall } from './calls';
@@ -39,8 +39,10 @@ export const bookingPurchaseHandler: PurchaseHandler<'call'> = {
     const { expertId, student, refId: callId } = payment;
     const { minutes, ratePerMinTzs, scheduledAt: requestedAt } = payment.purchaseDetails;
     const scheduledAt = resolveScheduledAt(requestedAt, context.now);
-    await getBookableExpert(context, { expertId, studentId: student.studentId, startsAt: requestedAt });
-    await assertTimeFree(context, { callId, expertId, scheduledAt, minutes });
+    await awaitReads([
+      getBookableExpert(context, { expertId, studentId: student.studentId, startsAt: requestedAt }),
+      assertTimeFree(context, { callId, expertId, scheduledAt, minutes }),
+    ]);
 
     const payments = [toCallPayment(payment)];
     saveOpenCall(context, {

@@ -2,12 +2,15 @@ import { getGroupPath, MAX_PINNED_ANNOUNCEMENT_COUNT, type Group } from '@gwiji/
 import { getMessageCollection } from '../chat/messages';
 import { runTransaction, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
-import { getGroup, updateGroupFields } from './groups';
+import { findGroup, updateGroupFields } from './groups';
 
 /** Pins the announcements after `lastAnnouncementAt`, so a repeated trigger restores no removed pin. */
 export function pinNewAnnouncements(services: ServerServices, groupId: string): Promise<void> {
   return runTransaction(services, async (context) => {
-    const { pinnedAnnouncements, lastAnnouncementAt } = await getGroup(context, groupId);
+    const group = await findGroup(context, groupId);
+    if (!group) return;
+
+    const { pinnedAnnouncements, lastAnnouncementAt } = group;
     const { docs } = await context.transaction.get(
       getMessageCollection(context.firestore, getGroupPath(groupId))
         .where('type', '==', 'announcement')

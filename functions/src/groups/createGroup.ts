@@ -1,11 +1,17 @@
-import { DomainError, MAX_GROUP_COUNT, type CallableResponse, type CreateGroupRequest } from '@gwiji/domain';
+import {
+  DomainError,
+  MAX_GROUP_COUNT,
+  type CallableResponse,
+  type CreateGroupRequest,
+  type Group,
+} from '@gwiji/domain';
 import { assertVerified } from '../payments/saleChecks';
 import { getExpert } from '../profiles/experts';
-import { syncPublicProfile } from '../profiles/publicProfiles';
+import { findPublicProfile, updateGroupListing } from '../profiles/publicProfiles';
 import { deriveDocumentId } from '../runtime/digests';
 import { runTransaction } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
-import { getGroupCollection, getOpenGroups } from './groups';
+import { countOpenGroups, findGroup, getGroupCollection } from './groups';
 import { replaceGroupDetails } from './updateGroup';
 
 /** A repeated `requestId` applies its details to the group that it created, so a retry makes no duplicate. */
@@ -15,21 +21,21 @@ export async function createGroup(
   { requestId, details }: CreateGroupRequest,
 ): Promise<CallableResponse<'createGroup'>> {
   const groupId = deriveDocumentId(expertId, requestId);
-  const reference = getGroupCollection(services.firestore).doc(groupId);
 
   await runTransaction(services, async (context) => {
-    const existingGroup = (await context.transaction.get(reference)).data();
+    const existingGroup = await findGroup(context, groupId);
     if (existingGroup) return replaceGroupDetails(context, existingGroup, details);
 
-    const [expert, openGroups] = await Promise.all([
+    const [expert, openGroupCount, profile] = await Promise.all([
       getExpert(context, expertId),
-      getOpenGroups(context, expertId),
+      countOpenGroups(context, expertId),
+      findPublicProfile(context, expertId),
     ]);
     assertVerified(expert);
-    if (openGroups.length >= MAX_GROUP_COUNT)
+    if (openGroupCount >= MAX_GROUP_COUNT)
       throw new DomainError('groupLimitReached', `Expert ${expertId} has ${MAX_GROUP_COUNT} open groups.`);
 
-    context.transaction.create(reference, {
+    const group: Group = {
       id: groupId,
       expertId,
       ...details,
@@ -45,9 +51,10 @@ export async function createGroup(
       expertUnreadCount: 0,
       createdAt: context.now,
       lastMessageAt: context.now,
-    });
+    };
+    context.transaction.create(getGroupCollection(context.firestore).doc(groupId), group);
+    updateGroupListing(context, profile, group);
   });
 
-  await syncPublicProfile(services, expertId);
   return { groupId };
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_GROUP_COUNT } from '@gwiji/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createSubmittedExpert } from '../../../test/support/experts';
+import { buildProfileRequest, createSubmittedExpert } from '../../../test/support/experts';
 import { createGroupFixture, GROUP_DETAILS } from '../../../test/support/groups';
 import { getDocument } from '../../../test/support/testServices';
+import { syncPublicProfile } from '../profiles/publicProfiles';
+import { submitProfile } from '../profiles/submitProfile';
 import { archiveGroup } from './archiveGroup';
 import { createGroup } from './createGroup';
 import { updateGroup } from './updateGroup';
@@ -71,6 +73,25 @@ describe('updateGroup', () => {
     expect(await getListings()).toMatchObject([{ monthlyPriceTzs: 8_000 }]);
   });
 
+  it('keeps the listings that a rebuilt public profile has, in the same order', async () => {
+    await addGroup();
+    await addGroup();
+    await editDetails({ name: 'Advanced ECG' });
+    const listings = await getListings();
+
+    await syncPublicProfile(services, expertId);
+
+    expect(await getListings()).toEqual(listings);
+  });
+
+  it('creates no public profile during a new review', async () => {
+    await submitProfile(services, expertId, buildProfileRequest(services, expertId));
+
+    await editDetails({ monthlyPriceTzs: 8_000 });
+
+    expect(await getDocument(services, `publicProfiles/${expertId}`)).toBeNull();
+  });
+
   it('refuses a cap below the members and requests together', async () => {
     await fixture.addMember();
     await fixture.addMember();
@@ -103,8 +124,7 @@ describe('archiveGroup', () => {
     expect(await getListings()).toEqual([]);
   });
 
-  it('refunds open requests and keeps members', async () => {
-    await fixture.addMember();
+  it('ends an open request with a full refund', async () => {
     const { studentId } = await fixture.requestToJoin();
 
     await archiveGroup(services, expertId, { groupId });
@@ -113,8 +133,16 @@ describe('archiveGroup', () => {
       state: 'removed',
       endReason: 'groupArchived',
     });
-    expect(await fixture.getGroup()).toMatchObject({ activeMemberCount: 1, requestCount: 0 });
     expect(fixture.getGatewayRecords('refund')).toMatchObject([{ amountTzs: 5_000 }]);
+  });
+
+  it('keeps only the members in the totals', async () => {
+    await fixture.addMember();
+    await fixture.requestToJoin();
+
+    await archiveGroup(services, expertId, { groupId });
+
+    expect(await fixture.getGroup()).toMatchObject({ activeMemberCount: 1, requestCount: 0 });
   });
 
   it('refuses another expert', async () => {

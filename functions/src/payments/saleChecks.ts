@@ -1,18 +1,12 @@
-import {
-  DomainError,
-  getBlockedStudentId,
-  isWithinAvailability,
-  type BlockedStudent,
-  type Expert,
-} from '@gwiji/domain';
+import { DomainError, getBlockedStudentId, type BlockedStudent, type Expert } from '@gwiji/domain';
 import { getExpert } from '../profiles/experts';
-import { getSlots } from '../profiles/slots';
+import { hasSlotAt } from '../profiles/slots';
 import { defineCollection } from '../runtime/collections';
 import type { TransactionContext } from '../runtime/transaction';
 
 const getBlockedStudentCollection = defineCollection<BlockedStudent>('blockedStudents');
 
-interface Sale {
+export interface Sale {
   expertId: string;
   studentId: string;
   /** The instant that must lie inside the expert's availability. */
@@ -38,9 +32,9 @@ export async function getBookableExpert(
   context: TransactionContext,
   { expertId, studentId, startsAt }: Sale,
 ): Promise<Expert> {
-  const [expert, slots, isBlocked] = await Promise.all([
+  const [expert, hasSlot, isBlocked] = await Promise.all([
     getExpert(context, expertId),
-    getSlots(context, expertId),
+    hasSlotAt(context, expertId, startsAt),
     isStudentBlocked(context, expertId, studentId),
   ]);
 
@@ -49,7 +43,7 @@ export async function getBookableExpert(
     throw new DomainError('studentBlocked', `Expert ${expertId} has blocked student ${studentId}.`);
   if (expert.bookingsPaused)
     throw new DomainError('bookingsPaused', `Expert ${expertId} has bookingsPaused set.`);
-  if (!isWithinAvailability(slots, startsAt)) {
+  if (!hasSlot) {
     throw new DomainError(
       'outsideAvailability',
       `Expert ${expertId} has no slot at ${startsAt.toISOString()}.`,

@@ -1,8 +1,14 @@
-import { reviewExpertRequestSchema, submitProfileRequestSchema, type ProfileCallables } from '@gwiji/domain';
+import {
+  decodeDocument,
+  reviewExpertRequestSchema,
+  submitProfileRequestSchema,
+  type Expert,
+  type ProfileCallables,
+} from '@gwiji/domain';
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { defineCallable, type FeatureFunctions } from '../runtime/callable';
 import type { ServerServices } from '../services/serverServices';
-import { syncPublicProfile } from './publicProfiles';
+import { hasPublicChange, syncPublicProfile } from './publicProfiles';
 import { reviewExpert } from './reviewExpert';
 import { submitProfile } from './submitProfile';
 
@@ -20,7 +26,12 @@ export function createProfileFunctions(services: ServerServices) {
     }),
     syncProfileOnExpertUpdate: onDocumentUpdated(
       { ...services.getFunctionOptions(), document: 'experts/{expertId}', retry: true },
-      ({ params }) => syncPublicProfile(services, params.expertId),
+      async ({ data, params: { expertId } }) => {
+        if (!data) return;
+        const before = decodeDocument<Expert>(expertId, data.before.data());
+        const after = decodeDocument<Expert>(expertId, data.after.data());
+        if (hasPublicChange(before, after)) await syncPublicProfile(services, expertId);
+      },
     ),
     syncProfileOnSlotWrite: onDocumentWritten(
       { ...services.getFunctionOptions(), document: 'slots/{slotId}', retry: true },

@@ -1,7 +1,6 @@
 import { getThreadPath, type Message } from '@gwiji/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { getMessageCollection, getReadCursorCollection } from '../chat/messages';
-import { getDataOrThrow } from '../runtime/collections';
 import type { ServerServices } from '../services/serverServices';
 import { getThreadCollection } from './threads';
 
@@ -42,14 +41,12 @@ export async function syncReceipts(
     getThreadCollection(firestore).doc(threadId).get(),
     getReadCursorCollection(firestore, chatPath).doc(readerId).get(),
   ]);
-  const { expertId, studentId } = getDataOrThrow(threadSnapshot);
+  const thread = threadSnapshot.data();
   const cursor = cursorSnapshot.data();
-  const messages = getMessageCollection(firestore, chatPath).where(
-    'senderId',
-    '==',
-    readerId === expertId ? studentId : expertId,
-  );
+  if (!thread || !cursor) return;
 
-  if (cursor?.readUpTo) await setReceipts(messages, 'readAt', cursor.readUpTo, clock.getNow());
-  if (cursor?.deliveredUpTo) await setReceipts(messages, 'deliveredAt', cursor.deliveredUpTo, clock.getNow());
+  const senderId = readerId === thread.expertId ? thread.studentId : thread.expertId;
+  const messages = getMessageCollection(firestore, chatPath).where('senderId', '==', senderId);
+  if (cursor.readUpTo) await setReceipts(messages, 'readAt', cursor.readUpTo, clock.getNow());
+  if (cursor.deliveredUpTo) await setReceipts(messages, 'deliveredAt', cursor.deliveredUpTo, clock.getNow());
 }
