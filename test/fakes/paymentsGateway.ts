@@ -92,8 +92,11 @@ export class FakePaymentsGateway implements PaymentsGateway {
     return { type: 'transfer', transferId, amountTzs: record.amountTzs, ...result };
   }
 
-  getRecords(expertId: string): GatewayRecord[] {
-    return [...this.records.values()].filter((record) => record.expertId === expertId);
+  /** Lists the transfers of `expertId` in the order of arrival, optionally only those of one `operation`. */
+  getRecords(expertId: string, operation?: GatewayRecord['operation']): GatewayRecord[] {
+    return [...this.records.values()].filter(
+      (record) => record.expertId === expertId && (!operation || record.operation === operation),
+    );
   }
 
   private processTransfer(

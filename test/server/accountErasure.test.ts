@@ -7,7 +7,6 @@ import { linkPartner } from '../../functions/src/accounts/partnerLinks';
 import { requestCode } from '../../functions/src/auth/requestCode';
 import { getOrCreateExpertId } from '../../functions/src/auth/signInContacts';
 import { rejectCall } from '../../functions/src/calls/ringing';
-import { processDeadlines } from '../../functions/src/deadlines/processDeadlines';
 import { createGroup } from '../../functions/src/groups/createGroup';
 import { reserveUploadQuota } from '../../functions/src/media/uploadQuota';
 import { reviewExpert } from '../../functions/src/profiles/reviewExpert';
@@ -16,6 +15,7 @@ import { closeThread } from '../../functions/src/threads/closeThread';
 import { requestWithdrawal } from '../../functions/src/wallet/requestWithdrawal';
 import { checkLedgerInvariants } from '../money/ledgerInvariants';
 import { bookPaidCall } from '../support/calls';
+import { processDeadlinesAfter } from '../support/deadlines';
 import { buildProfileRequest, createVerifiedExpert, getBalanceTzs } from '../support/experts';
 import { GROUP_DETAILS } from '../support/groups';
 import { addThreadMessage, createPaidQuestion } from '../support/questions';
@@ -98,11 +98,6 @@ async function createUsedAccount(services = createTestServices()) {
   };
 }
 
-async function processDeadlinesAfter({ services }, durationMs) {
-  services.clock.advanceTime(durationMs);
-  await processDeadlines(services);
-}
-
 afterEach(() => vi.restoreAllMocks());
 
 describe('account erasure', () => {
@@ -119,7 +114,7 @@ describe('account erasure', () => {
     const account = await createUsedAccount();
 
     await account.requestDeletion();
-    await processDeadlinesAfter(account, 3 * HOUR_MS);
+    await processDeadlinesAfter(account.services, 3 * HOUR_MS);
 
     const { documents } = await readStoredState(account.services);
     const collectionNames = Object.entries(documents)
@@ -169,7 +164,7 @@ describe('account erasure', () => {
     spyOnStep(account.services).mockRejectedValueOnce(new Error('Injected failure.'));
     await expect(account.requestDeletion()).rejects.toThrow('Injected failure.');
 
-    await processDeadlinesAfter(account, MINUTE_MS);
+    await processDeadlinesAfter(account.services, MINUTE_MS);
 
     expect(await account.scanForPersonalValues()).toEqual([]);
   });
@@ -200,7 +195,7 @@ describe('account erasure', () => {
     services.mediaStore.objectPaths.add(`credentials/${expertId}/lateUpload`);
     await services.firestore.collection('savedReplies').add({ expertId, body: NAME });
 
-    await processDeadlinesAfter(account, 3 * HOUR_MS);
+    await processDeadlinesAfter(account.services, 3 * HOUR_MS);
 
     expect(await account.scanForPersonalValues()).toEqual([]);
   });

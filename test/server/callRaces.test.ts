@@ -1,16 +1,13 @@
 import { describe, expect, it } from 'vitest';
+import { bookCall } from '../../functions/src/calls/bookCall';
 import { endCall } from '../../functions/src/calls/liveCall';
 import { acceptCall } from '../../functions/src/calls/ringing';
 import { processDeadlines } from '../../functions/src/deadlines/processDeadlines';
 import { FakeClock } from '../fakes/clock';
-import {
-  bookPaidCall,
-  createLiveCall,
-  createRingingCall,
-  getGatewayAmounts,
-  getStoredCall,
-} from '../support/calls';
+import { createLiveCall, createRingingCall, getGatewayAmounts, getStoredCall } from '../support/calls';
 import { createVerifiedExpert, getBalanceTzs } from '../support/experts';
+import { raceRequests } from '../support/races';
+import { createStudent } from '../support/students';
 import { createTestServices } from '../support/testServices';
 
 async function getRaceResult(booking) {
@@ -52,16 +49,12 @@ describe('call races', () => {
   it('charges one student when two bookings race for one time', async () => {
     const services = createTestServices();
     const expertId = await createVerifiedExpert(services);
+    const studentIds = [await createStudent(services), await createStudent(services)];
+    const request = { requestId: 'request-1', expertId, minutes: 10, expectedPriceTzs: 10_000 };
 
-    const results = await Promise.allSettled([
-      bookPaidCall(services, expertId),
-      bookPaidCall(services, expertId),
-    ]);
+    const outcomes = await raceRequests(studentIds, (studentId) => bookCall(services, studentId, request));
 
-    expect(results.map(({ value, reason }) => value?.state ?? reason.errorCode).sort()).toEqual([
-      'callOverlap',
-      'completed',
-    ]);
+    expect(outcomes).toEqual(['callOverlap', 'completed']);
     expect(getGatewayAmounts({ services, expertId }, 'credit')).toEqual([10_000]);
   });
 });

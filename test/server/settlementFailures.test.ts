@@ -1,15 +1,15 @@
 import { MINUTE_MS } from '@gwiji/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { describe, expect, it, vi } from 'vitest';
-import { retryDueTransfers } from '../../functions/src/payments/retryDueTransfers';
 import { declineQuestion } from '../../functions/src/threads/declineQuestion';
 import { requestWithdrawal } from '../../functions/src/wallet/requestWithdrawal';
 import { bookPaidCall, createLiveCall, payForExtension } from '../support/calls';
-import { createVerifiedExpert, getBalanceTzs } from '../support/experts';
+import { processDeadlinesAfter } from '../support/deadlines';
+import { createAccount, getBalanceTzs } from '../support/experts';
 import { createGroupFixture } from '../support/groups';
 import { settleAtGateway } from '../support/paymentEvents';
 import { createPaidQuestion } from '../support/questions';
-import { createTestServices, getDocument } from '../support/testServices';
+import { getDocument } from '../support/testServices';
 import { buildWithdrawalRequest, createPayoutMethod, topUpWallet } from '../support/wallet';
 
 const CONTENTION_ERROR = Object.assign(new Error('Too much contention.'), { code: GrpcStatus.ABORTED });
@@ -26,11 +26,6 @@ function failNextSettlement(services, operation) {
     failNextTransaction(services);
     return sendTransfer(request);
   });
-}
-
-async function createAccount() {
-  const services = createTestServices();
-  return { services, expertId: await createVerifiedExpert(services) };
 }
 
 describe('a charge whose settlement fails', () => {
@@ -51,8 +46,7 @@ describe('a charge whose settlement fails', () => {
     failNextSettlement(services, 'credit');
     await createPaidQuestion(services, expertId);
 
-    services.clock.advanceTime(MINUTE_MS);
-    await retryDueTransfers(services);
+    await processDeadlinesAfter(services, MINUTE_MS);
 
     expect(await getBalanceTzs(services, expertId)).toBe(4_250);
   });

@@ -62,8 +62,5 @@ export function getStoredCall({ services, callId }) {
 
 /** Lists the amounts of the expert's `credit` or `refund` transfers at the gateway. */
 export function getGatewayAmounts({ services, expertId }, operation) {
-  return services.paymentsGateway
-    .getRecords(expertId)
-    .filter((record) => record.operation === operation)
-    .map(({ amountTzs }) => amountTzs);
+  return services.paymentsGateway.getRecords(expertId, operation).map(({ amountTzs }) => amountTzs);
 }

@@ -3,7 +3,7 @@ import { ALWAYS_OPEN_SLOTS } from '@gwiji/domain';
 import { getOrCreateExpertId } from '../../functions/src/auth/signInContacts';
 import { reviewExpert } from '../../functions/src/profiles/reviewExpert';
 import { submitProfile } from '../../functions/src/profiles/submitProfile';
-import { getDocument } from './testServices';
+import { createTestServices, getDocument } from './testServices';
 
 export function createDraftExpert(services) {
   return getOrCreateExpertId(services, { kind: 'email', address: `${randomUUID()}@example.com` });
@@ -40,6 +40,12 @@ export async function createVerifiedExpert(services, profileOverrides = {}) {
   const expertId = await createSubmittedExpert(services, profileOverrides);
   await reviewExpert(services, 'reviewer', { expertId, profileRevision: 1, decision: 'verified' });
   return expertId;
+}
+
+/** Returns new services that hold one verified expert. */
+export async function createAccount() {
+  const services = createTestServices();
+  return { services, expertId: await createVerifiedExpert(services) };
 }
 
 export async function getBalanceTzs(services, expertId) {

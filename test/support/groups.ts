@@ -61,7 +61,6 @@ export async function createGroupFixture(detailOverrides = {}) {
     getGroup: () => getDocument(services, `groups/${groupId}`),
     getMembership: (studentId) => getDocument(services, `memberships/${getMembershipId(groupId, studentId)}`),
     getBalanceTzs: () => getBalanceTzs(services, expertId),
-    getGatewayRecords: (operation) =>
-      services.paymentsGateway.getRecords(expertId).filter((record) => record.operation === operation),
+    getGatewayRecords: (operation) => services.paymentsGateway.getRecords(expertId, operation),
   };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createScheduledCall } from '../../../test/support/calls';
-import { createDraftExpert, createVerifiedExpert, getBalanceTzs } from '../../../test/support/experts';
+import { createDraftExpert, createAccount, getBalanceTzs } from '../../../test/support/experts';
 import { createGroupFixture } from '../../../test/support/groups';
 import { settleAtGateway } from '../../../test/support/paymentEvents';
 import { createPaidQuestion } from '../../../test/support/questions';
@@ -15,11 +15,6 @@ import { deleteAccount } from './deleteAccount';
 import { getDeletionStatus } from './deletionStatus';
 
 const NO_OPEN_WORK = { questions: 0, calls: 0, joinRequests: 0, members: 0, transfers: 0 };
-
-async function createAccount() {
-  const services = createTestServices();
-  return { services, expertId: await createVerifiedExpert(services) };
-}
 
 const requestDeletion = ({ services, expertId }, expectedForfeitedTzs = 0) =>
   deleteAccount(services, expertId, { expectedForfeitedTzs });

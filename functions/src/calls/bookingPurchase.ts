@@ -4,7 +4,7 @@ import { getBookableExpert } from '../payments/saleChecks';
 import type { CreditTransfer } from '../payments/transfers';
 import { awaitReads, type TransactionContext } from '../runtime/transaction';
 import { getThreadCollection } from '../threads/threads';
-import { toCallPayment } from './callPayments';
+import { createCallPayment } from './callPayments';
 import { saveOpenCall } from './calls';
 import { assertTimeFree, resolveScheduledAt } from './reservations';
 
@@ -44,7 +44,7 @@ export const bookingPurchaseHandler: PurchaseHandler<'call'> = {
       assertTimeFree(context, { callId, expertId, scheduledAt, minutes }),
     ]);
 
-    const payments = [toCallPayment(payment)];
+    const payments = [createCallPayment(payment)];
     saveOpenCall(context, {
       id: callId,
       expertId,

@@ -8,8 +8,8 @@ import {
   getGatewayAmounts,
   getStoredCall,
 } from '../../../test/support/calls';
+import { processDeadlinesAfter } from '../../../test/support/deadlines';
 import { getBalanceTzs } from '../../../test/support/experts';
-import { processDeadlines } from '../deadlines/processDeadlines';
 import { endCall, recordHeartbeat } from './liveCall';
 import { rejectCall } from './ringing';
 
@@ -18,11 +18,6 @@ async function expectSettlement(booking, [outcome, state, billedSeconds, refundT
   expect(await getStoredCall(booking)).toMatchObject({ outcome, state, billedSeconds, refundTzs, netTzs });
   expect(await getBalanceTzs(booking.services, booking.expertId)).toBe(netTzs);
   expect(getGatewayAmounts(booking, 'refund')).toEqual(refundTzs > 0 ? [refundTzs] : []);
-}
-
-async function processDeadlinesAfter({ services }, delayMs) {
-  services.clock.advanceTime(delayMs);
-  await processDeadlines(services);
 }
 
 describe('a call of ten minutes at 1,000', () => {
@@ -35,7 +30,7 @@ describe('a call of ten minutes at 1,000', () => {
   it('ends at the paid end time however late it is settled', async () => {
     const booking = await createLiveCall(590);
 
-    await processDeadlinesAfter(booking, HOUR_MS);
+    await processDeadlinesAfter(booking.services, HOUR_MS);
 
     await expectSettlement(booking, ['timeExpired', 'ended', 600, 0, 8_500]);
     expect((await getStoredCall(booking)).serverEndAt).toEqual(new Date('2027-01-04T10:10:00+03:00'));
@@ -60,7 +55,7 @@ describe('a call of ten minutes at 1,000', () => {
   it('is settled by the scheduled handler when both apps vanish at 4:00', async () => {
     const booking = await createLiveCall(240);
 
-    await processDeadlinesAfter(booking, HOUR_MS);
+    await processDeadlinesAfter(booking.services, HOUR_MS);
 
     await expectSettlement(booking, ['expertDisconnected', 'ended', 240, 6_000, 3_400]);
   });
@@ -78,7 +73,7 @@ describe('a call of ten minutes at 1,000', () => {
   it('stays live after a gap of exactly 60 seconds', async () => {
     const booking = await createLiveCall(240);
 
-    await processDeadlinesAfter(booking, 60_000);
+    await processDeadlinesAfter(booking.services, 60_000);
 
     expect((await getStoredCall(booking)).state).toBe('live');
   });
@@ -132,7 +127,7 @@ describe('a call of ten minutes at 1,000', () => {
   it('refunds in full when the expert does not answer', async () => {
     const booking = await createRingingCall();
 
-    await processDeadlinesAfter(booking, 60_000);
+    await processDeadlinesAfter(booking.services, 60_000);
 
     await expectSettlement(booking, ['unanswered', 'missed', 0, 10_000, 0]);
   });
@@ -140,7 +135,7 @@ describe('a call of ten minutes at 1,000', () => {
   it('refunds nothing when the student never rings', async () => {
     const booking = await createScheduledCall();
 
-    await processDeadlinesAfter(booking, 300_000);
+    await processDeadlinesAfter(booking.services, 300_000);
 
     await expectSettlement(booking, ['studentAbsent', 'missed', 0, 0, 8_500]);
   });

@@ -1,6 +1,6 @@
 import { DomainError } from '@gwiji/domain';
 import type { PurchaseHandler } from '../payments/purchaseHandler';
-import { toCallPayment } from './callPayments';
+import { createCallPayment } from './callPayments';
 import { assertCallLive, getCall, saveOpenCall } from './calls';
 import { setExtensionState } from './extensions';
 
@@ -14,7 +14,7 @@ export const extensionPurchaseHandler: PurchaseHandler<'extension'> = {
     setExtensionState(context, payment.id, 'paid');
     saveOpenCall(context, {
       ...call,
-      openExtension: { ...call.openExtension, payment: toCallPayment(payment) },
+      openExtension: { ...call.openExtension, payment: createCallPayment(payment) },
     });
   },
 

@@ -9,8 +9,8 @@ import {
   type RequestExtensionRequest,
 } from '@gwiji/domain';
 import { executePurchase, getPaymentId } from '../payments/executePurchase';
-import { assertExpectedPrice, isStudentBlocked } from '../payments/saleChecks';
-import type { TransactionContext } from '../runtime/transaction';
+import { assertExpectedPrice, assertNotBlocked } from '../payments/saleChecks';
+import { awaitReads, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { assertCallLive, assertParticipant, getCall, saveOpenCall } from './calls';
 import { getExtensionCollection } from './extensions';
@@ -29,10 +29,10 @@ async function assertExtendable(context: TransactionContext, call: LiveCall, min
   if (openExtension) {
     throw new DomainError('extensionAlreadyOpen', `Call ${callId} has open extension ${openExtension.id}.`);
   }
-  if (await isStudentBlocked(context, expertId, studentId)) {
-    throw new DomainError('studentBlocked', `Expert ${expertId} has blocked student ${studentId}.`);
-  }
-  await assertTimeFree(context, { callId, expertId, scheduledAt, minutes: getPaidMinutes(call) + minutes });
+  await awaitReads([
+    assertNotBlocked(context, expertId, studentId),
+    assertTimeFree(context, { callId, expertId, scheduledAt, minutes: getPaidMinutes(call) + minutes }),
+  ]);
 }
 
 /** Charges `minutes` at the booked rate. They are added when the expert accepts the paid extension. */

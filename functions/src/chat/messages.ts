@@ -1,5 +1,5 @@
-import { MAX_UNREAD_COUNT, type ChatPath, type Message, type ReadCursor } from '@gwiji/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { ChatPath, Message, ReadCursor } from '@gwiji/domain';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getCollection } from '../runtime/collections';
 import type { TransactionContext } from '../runtime/transaction';
 
@@ -32,16 +32,12 @@ export async function hasMessageFrom(
   return !empty;
 }
 
-/** Counts the messages of `senderId` after the read cursor of `readerId`, up to `MAX_UNREAD_COUNT`. */
-export async function countUnreadMessages(
+/** Reads the cursor of `readerId` and returns the query of the messages after it, from any sender. */
+export async function getUnreadQuery(
   { firestore, transaction }: TransactionContext,
   chatPath: ChatPath,
-  { readerId, senderId }: { readerId: string; senderId: string },
-): Promise<number> {
+  readerId: string,
+): Promise<Query<Message>> {
   const cursor = (await transaction.get(getReadCursorCollection(firestore, chatPath).doc(readerId))).data();
-  const unreadQuery = getMessageCollection(firestore, chatPath)
-    .where('senderId', '==', senderId)
-    .where('sentAt', '>', cursor?.readUpTo ?? new Date(0))
-    .limit(MAX_UNREAD_COUNT);
-  return (await transaction.get(unreadQuery.count())).data().count;
+  return getMessageCollection(firestore, chatPath).where('sentAt', '>', cursor?.readUpTo ?? new Date(0));
 }

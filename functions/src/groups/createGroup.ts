@@ -5,8 +5,7 @@ import {
   type CreateGroupRequest,
   type Group,
 } from '@gwiji/domain';
-import { assertVerified } from '../payments/saleChecks';
-import { getExpert } from '../profiles/experts';
+import { getVerifiedExpert } from '../payments/saleChecks';
 import { findPublicProfile, updateGroupListing } from '../profiles/publicProfiles';
 import { deriveDocumentId } from '../runtime/digests';
 import { runTransaction } from '../runtime/transaction';
@@ -26,12 +25,11 @@ export async function createGroup(
     const existingGroup = await findGroup(context, groupId);
     if (existingGroup) return replaceGroupDetails(context, existingGroup, details);
 
-    const [expert, openGroupCount, profile] = await Promise.all([
-      getExpert(context, expertId),
+    const [openGroupCount, profile] = await Promise.all([
       countOpenGroups(context, expertId),
       findPublicProfile(context, expertId),
+      getVerifiedExpert(context, expertId),
     ]);
-    assertVerified(expert);
     if (openGroupCount >= MAX_GROUP_COUNT)
       throw new DomainError('groupLimitReached', `Expert ${expertId} has ${MAX_GROUP_COUNT} open groups.`);
 

@@ -65,10 +65,15 @@ describe('a renewal', () => {
     expect(getRenewalCharges()).toEqual([]);
   });
 
-  it('adds a month and credits the wallet', async () => {
+  it('adds a month', async () => {
     await fixture.processDeadlinesAt(RENEWAL_DAY);
 
     expect(await getMembership()).toMatchObject(RENEWED);
+  });
+
+  it('credits the wallet', async () => {
+    await fixture.processDeadlinesAt(RENEWAL_DAY);
+
     expect(await fixture.getBalanceTzs()).toBe(8_500);
   });
 
@@ -81,6 +86,8 @@ describe('a renewal', () => {
 
   it('is charged once when three deadline handlers run concurrently', async () => {
     await Promise.all([1, 2, 3].map(() => fixture.processDeadlinesAt(RENEWAL_DAY)));
+    // A settlement that exhausted its transaction attempts stays pending until the next deadline run.
+    await fixture.processDeadlinesAt('2027-02-04T00:05:00+03:00');
 
     expect(getRenewalCharges()).toHaveLength(1);
     expect(await fixture.getBalanceTzs()).toBe(8_500);
@@ -209,11 +216,16 @@ describe('cancelRenewal', () => {
 });
 
 describe('removeMember', () => {
-  it('frees the seat once and refunds nothing', async () => {
+  it('frees the seat once when repeated', async () => {
     await removeMember(services, expertId, { membershipId });
     await removeMember(services, expertId, { membershipId });
 
     expect((await fixture.getGroup()).activeMemberCount).toBe(0);
+  });
+
+  it('refunds nothing', async () => {
+    await removeMember(services, expertId, { membershipId });
+
     expect(await fixture.getBalanceTzs()).toBe(4_250);
   });
 

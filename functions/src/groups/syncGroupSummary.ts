@@ -1,27 +1,15 @@
 import { createMessagePreview, getGroupPath, MAX_UNREAD_COUNT, type Group } from '@gwiji/domain';
-import { getMessageCollection, getNewestMessage, getReadCursorCollection } from '../chat/messages';
+import { getNewestMessage, getUnreadQuery } from '../chat/messages';
 import { syncDerivedFields } from '../runtime/syncDerivedFields';
-import type { TransactionContext } from '../runtime/transaction';
+import { countDocuments, type TransactionContext } from '../runtime/transaction';
 import type { ServerServices } from '../services/serverServices';
 import { getGroupCollection } from './groups';
 
 /** Counts the members' messages after the expert's read cursor, up to `MAX_UNREAD_COUNT`. */
-async function countExpertUnread(
-  { firestore, transaction }: TransactionContext,
-  { id, expertId }: Group,
-): Promise<number> {
-  const chatPath = getGroupPath(id);
-  const cursor = (await transaction.get(getReadCursorCollection(firestore, chatPath).doc(expertId))).data();
-  const laterMessages = getMessageCollection(firestore, chatPath).where(
-    'sentAt',
-    '>',
-    cursor?.readUpTo ?? new Date(0),
-  );
-
-  const ownCount = (await transaction.get(laterMessages.where('senderId', '==', expertId).count())).data()
-    .count;
-  const totalCount = (await transaction.get(laterMessages.limit(ownCount + MAX_UNREAD_COUNT).count())).data()
-    .count;
+async function countExpertUnread(context: TransactionContext, { id, expertId }: Group): Promise<number> {
+  const unreadQuery = await getUnreadQuery(context, getGroupPath(id), expertId);
+  const ownCount = await countDocuments(context, unreadQuery.where('senderId', '==', expertId));
+  const totalCount = await countDocuments(context, unreadQuery.limit(ownCount + MAX_UNREAD_COUNT));
   return totalCount - ownCount;
 }
 

@@ -1,10 +1,10 @@
 import { HOUR_MS, LOCALES, MINUTE_MS } from '@gwiji/domain';
 import { describe, expect, it } from 'vitest';
 import { bookPaidCall } from '../../../test/support/calls';
+import { processDeadlinesAfter } from '../../../test/support/deadlines';
 import { createVerifiedExpert } from '../../../test/support/experts';
 import { createNotifiedQuestion, runTrigger } from '../../../test/support/notifications';
 import { createTestServices, listDocuments } from '../../../test/support/testServices';
-import { processDeadlines } from '../deadlines/processDeadlines';
 import { findCallEvent } from './callEvents';
 import { sendDueFallbacks } from './sendDueFallbacks';
 import { NOTIFICATION_TEXTS } from './texts';
@@ -14,11 +14,6 @@ async function createUnreceivedQuestions(questionCount = 1) {
   const expertId = await createVerifiedExpert(services);
   for (let index = 0; index < questionCount; index++) await createNotifiedQuestion(services, expertId);
   return { services, expertId, emails: services.emailSender.messages };
-}
-
-async function processDeadlinesAfter(services, delayMs) {
-  services.clock.advanceTime(delayMs);
-  await processDeadlines(services);
 }
 
 async function updateOnlyDocument(services, collectionName, fields) {

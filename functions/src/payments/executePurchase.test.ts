@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@gwiji/domain';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { processDeadlinesAfter } from '../../../test/support/deadlines';
 import { createSubmittedExpert, createVerifiedExpert, getBalanceTzs } from '../../../test/support/experts';
 import { buildQuestionRequest, createPaidQuestion } from '../../../test/support/questions';
+import { raceRequests } from '../../../test/support/races';
 import { createStudent } from '../../../test/support/students';
 import { createTestServices, getDocument, listDocuments } from '../../../test/support/testServices';
-import { processDeadlines } from '../deadlines/processDeadlines';
 import { askQuestion } from '../threads/askQuestion';
 
 let services;
@@ -55,6 +56,14 @@ describe('a completed purchase', () => {
     });
   });
 
+  it('uses the slots of the East Africa weekday', async () => {
+    const slots = [{ weekday: 2, startMinute: 0, endMinute: 60 }];
+    const tuesdayExpertId = await createVerifiedExpert(services, { slots });
+    services.clock.setNow('2027-01-04T21:30:00Z');
+
+    expect((await createPaidQuestion(services, tuesdayExpertId)).state).toBe('completed');
+  });
+
   it('takes the fee rate from the platform config', async () => {
     await services.firestore.doc('config/platform').set({ feeBasisPoints: 1_000 });
 
@@ -66,7 +75,7 @@ describe('a completed purchase', () => {
   it('charges a repeated request once', async () => {
     const request = buildQuestionRequest(expertId);
 
-    await Promise.all([askQuestion(services, studentId, request), askQuestion(services, studentId, request)]);
+    await raceRequests([request, request], (copy) => askQuestion(services, studentId, copy));
 
     expect(await getBalanceTzs(services, expertId)).toBe(4_250);
   });
@@ -137,8 +146,7 @@ describe('a purchase with a gateway fault', () => {
     services.paymentsGateway.queueOutcome(expertId, 'timeoutAfterSuccess');
     await createPaidQuestion(services, expertId);
 
-    services.clock.advanceTime(MINUTE_MS);
-    await processDeadlines(services);
+    await processDeadlinesAfter(services, MINUTE_MS);
 
     expect(await getBalanceTzs(services, expertId)).toBe(4_250);
     expect(services.paymentsGateway.getRecords(expertId)).toHaveLength(1);
@@ -148,8 +156,7 @@ describe('a purchase with a gateway fault', () => {
     vi.spyOn(services.paymentsGateway, 'credit').mockRejectedValueOnce(new Error('Instance terminated'));
     await expect(createPaidQuestion(services, expertId)).rejects.toThrow('Instance terminated');
 
-    services.clock.advanceTime(MINUTE_MS);
-    await processDeadlines(services);
+    await processDeadlinesAfter(services, MINUTE_MS);
 
     expect(await getBalanceTzs(services, expertId)).toBe(4_250);
   });

@@ -27,11 +27,7 @@ beforeEach(async () => {
   replacementId = `${firstAttemptId}_1`;
 });
 
-const listGatewayStates = () =>
-  gateway
-    .getRecords(expertId)
-    .filter(({ operation }) => operation === 'refund')
-    .map(({ state }) => state);
+const listGatewayStates = () => gateway.getRecords(expertId, 'refund').map(({ state }) => state);
 const listDuplicateRefunds = () => listDocuments(services, 'duplicateRefunds');
 
 async function runNextRetry() {

@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import type { ServerServices } from '../services/serverServices';
 
 /** Holds no external service, because Firestore may run a transaction callback more than once. */
@@ -15,6 +15,13 @@ export interface TransactionContext {
 export async function awaitReads<Reads extends readonly unknown[] | []>(reads: Reads) {
   await Promise.allSettled(reads);
   return Promise.all(reads);
+}
+
+export async function countDocuments<T>(
+  { transaction }: TransactionContext,
+  query: Query<T>,
+): Promise<number> {
+  return (await transaction.get(query.count())).data().count;
 }
 
 export function runTransaction<T>(

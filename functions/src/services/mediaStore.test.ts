@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { cert, initializeApp } from 'firebase-admin/app';
 import { getStorage } from 'firebase-admin/storage';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createBucketMediaStore } from './mediaStore';
 
 // With a private key the Storage SDK signs URLs locally and makes no request.
@@ -25,9 +25,12 @@ describe('createBucketMediaStore', () => {
     );
   });
 
-  it('issues a download URL that expires within 15 minutes', async () => {
+  it('issues a download URL that expires after 15 minutes', async () => {
+    vi.setSystemTime('2027-01-04T10:00:00+03:00');
+    onTestFinished(() => void vi.useRealTimers());
+
     const url = await mediaStore.createDownloadUrl('credentials/a/b');
 
-    expect(Number(new URL(url).searchParams.get('X-Goog-Expires'))).toBeCloseTo(900, -1);
+    expect(new URL(url).searchParams.get('X-Goog-Expires')).toBe('900');
   });
 });

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gwiji/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { processDeadlinesAfter } from '../../../test/support/deadlines';
 import { createVerifiedExpert, getBalanceTzs } from '../../../test/support/experts';
 import { settleAtGateway } from '../../../test/support/paymentEvents';
 import { addThreadMessage, createPaidQuestion } from '../../../test/support/questions';
 import { createTestServices, getDocument, listDocuments } from '../../../test/support/testServices';
-import { processDeadlines } from '../deadlines/processDeadlines';
 import { declineQuestion } from './declineQuestion';
 
 let services;
@@ -20,13 +20,7 @@ beforeEach(async () => {
 const getThread = () => getDocument(services, `threads/${threadId}`);
 const declineAsCaller = (callerId) =>
   declineQuestion(services, callerId, { threadId, reason: 'Not my field' });
-const getGatewayRefunds = () =>
-  services.paymentsGateway.getRecords(expertId).filter(({ operation }) => operation === 'refund');
-
-async function processDeadlinesAfter(durationMs) {
-  services.clock.advanceTime(durationMs);
-  await processDeadlines(services);
-}
+const getGatewayRefunds = () => services.paymentsGateway.getRecords(expertId, 'refund');
 
 describe('declineQuestion', () => {
   it('sets refunded and stores the reason', async () => {
@@ -82,7 +76,7 @@ describe('declineQuestion', () => {
     services.paymentsGateway.queueOutcome(expertId, 'failed');
     await declineAsCaller(expertId);
 
-    await processDeadlinesAfter(MINUTE_MS);
+    await processDeadlinesAfter(services, MINUTE_MS);
 
     expect(getGatewayRefunds()).toMatchObject([
       { state: 'failed' },
@@ -95,7 +89,7 @@ describe('declineQuestion', () => {
     await declineAsCaller(expertId);
     await settleAtGateway(services, getGatewayRefunds()[0].transferId, 'completed');
 
-    await processDeadlinesAfter(MINUTE_MS);
+    await processDeadlinesAfter(services, MINUTE_MS);
 
     expect(getGatewayRefunds()).toHaveLength(1);
   });
@@ -113,13 +107,13 @@ describe('declineQuestion', () => {
 
 describe('question expiry', () => {
   it('keeps a question until 48 hours have passed', async () => {
-    await processDeadlinesAfter(48 * HOUR_MS - 1);
+    await processDeadlinesAfter(services, 48 * HOUR_MS - 1);
 
     expect((await getThread()).state).toBe('awaitingReply');
   });
 
   it('refunds a question at 48 hours', async () => {
-    await processDeadlinesAfter(48 * HOUR_MS);
+    await processDeadlinesAfter(services, 48 * HOUR_MS);
 
     expect(await getThread()).toMatchObject({ state: 'refunded', refundReason: 'questionExpired' });
   });
@@ -127,7 +121,7 @@ describe('question expiry', () => {
   it('keeps the payment after a reply that the trigger has not processed', async () => {
     await addThreadMessage(services, threadId, expertId);
 
-    await processDeadlinesAfter(48 * HOUR_MS);
+    await processDeadlinesAfter(services, 48 * HOUR_MS);
 
     expect(await getBalanceTzs(services, expertId)).toBe(4_250);
   });
@@ -136,7 +130,7 @@ describe('question expiry', () => {
     await services.firestore.doc(`threads/${threadId}`).update({ paymentId: 'missing' });
     for (let index = 0; index < 12; index++) await createPaidQuestion(services, expertId);
 
-    await processDeadlinesAfter(48 * HOUR_MS);
+    await processDeadlinesAfter(services, 48 * HOUR_MS);
 
     expect(getGatewayRefunds()).toHaveLength(12);
   });

@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '@gwiji/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { processDeadlinesAfter } from '../../../test/support/deadlines';
 import { createVerifiedExpert } from '../../../test/support/experts';
 import { deliverPaymentEvent, settleAtGateway } from '../../../test/support/paymentEvents';
 import { createPaidQuestion } from '../../../test/support/questions';
+import { raceRequests } from '../../../test/support/races';
 import { createTestServices, listDocuments } from '../../../test/support/testServices';
 import {
   buildWithdrawalRequest,
@@ -11,7 +13,6 @@ import {
   setWithdrawalFeeBands,
   topUpWallet,
 } from '../../../test/support/wallet';
-import { processDeadlines } from '../deadlines/processDeadlines';
 import { declineQuestion } from '../threads/declineQuestion';
 import { deletePayoutMethod } from './payoutMethods';
 import { requestWithdrawal } from './requestWithdrawal';
@@ -28,17 +29,13 @@ beforeEach(async () => {
   await topUpWallet(services, expertId, 20_000);
 });
 
+const sendRequest = (request) => requestWithdrawal(services, expertId, request);
 const withdrawAmount = (amountTzs, expectedFeeTzs) =>
-  requestWithdrawal(services, expertId, buildWithdrawalRequest(payoutMethodId, amountTzs, expectedFeeTzs));
+  sendRequest(buildWithdrawalRequest(payoutMethodId, amountTzs, expectedFeeTzs));
 const getPayoutAmounts = () =>
   services.paymentsGateway.getRecords(expertId).map(({ amountTzs }) => amountTzs);
 const getWithdrawalRows = async () =>
   (await listDocuments(services, 'walletTxns')).filter(({ type }) => type !== 'topUp');
-
-async function runRetry() {
-  services.clock.advanceTime(MINUTE_MS);
-  await processDeadlines(services);
-}
 
 describe('a completed withdrawal', () => {
   it('writes −19,300 and a fee of −700 for 20,000', async () => {
@@ -63,23 +60,18 @@ describe('a completed withdrawal', () => {
   });
 
   it('pays exactly four of ten concurrent withdrawals of 5,000 from 20,000', async () => {
-    const outcomes = await Promise.all(
-      Array.from({ length: 10 }, () =>
-        withdrawAmount(5_000).then(
-          ({ state }) => state,
-          (error) => error.errorCode ?? error,
-        ),
-      ),
-    );
+    const requests = Array.from({ length: 10 }, () => buildWithdrawalRequest(payoutMethodId, 5_000));
 
-    expect(outcomes.sort()).toEqual([...Array(4).fill('completed'), ...Array(6).fill('insufficientBalance')]);
+    const outcomes = await raceRequests(requests, sendRequest);
+
+    expect(outcomes).toEqual([...Array(4).fill('completed'), ...Array(6).fill('insufficientBalance')]);
     expect(getPayoutAmounts()).toEqual([5_000, 5_000, 5_000, 5_000]);
   });
 
   it('pays concurrent copies of one request once', async () => {
     const request = buildWithdrawalRequest(payoutMethodId, 5_000);
 
-    await Promise.all([request, request].map((copy) => requestWithdrawal(services, expertId, copy)));
+    await raceRequests([request, request], sendRequest);
 
     expect(await getWalletAmounts(services, expertId)).toEqual({ balanceTzs: 15_000, pendingTzs: 0 });
   });
@@ -183,7 +175,7 @@ describe('a withdrawal with an unknown result', () => {
     services.paymentsGateway.queueOutcome(expertId, outcome);
     await withdrawAmount(5_000);
 
-    await runRetry();
+    await processDeadlinesAfter(services, MINUTE_MS);
 
     expect(await getWalletAmounts(services, expertId)).toEqual({ balanceTzs: 15_000, pendingTzs: 0 });
     expect(getPayoutAmounts()).toEqual([5_000]);
@@ -194,7 +186,7 @@ describe('a withdrawal with an unknown result', () => {
     await withdrawAmount(5_000);
     await deletePayoutMethod(services, expertId, { payoutMethodId });
 
-    await runRetry();
+    await processDeadlinesAfter(services, MINUTE_MS);
 
     expect(getPayoutAmounts()).toEqual([5_000]);
   });

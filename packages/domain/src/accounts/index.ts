@@ -1,3 +1,4 @@
+export * from './blocks';
 export * from './deletion';
 export * from './reports';
 export * from './requests';

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { calculateCallSettlement, findDueTermination } from './settlement';
 
-const toInstant = (seconds) => new Date(seconds * 1_000);
+const createInstant = (seconds) => new Date(seconds * 1_000);
 
 function buildLiveCall(overrides = {}) {
   return {
     state: 'live',
-    serverStartAt: toInstant(0),
+    serverStartAt: createInstant(0),
     hasMediaConnected: true,
     ratePerMinTzs: 1_000,
     payments: [{ paymentId: 'booking', minutes: 10, amountTzs: 10_000, feeBasisPoints: 1_500 }],
@@ -16,7 +16,7 @@ function buildLiveCall(overrides = {}) {
 }
 
 function endByExpert(call, seconds) {
-  return calculateCallSettlement(call, { outcome: 'endedByExpert', serverEndAt: toInstant(seconds) });
+  return calculateCallSettlement(call, { outcome: 'endedByExpert', serverEndAt: createInstant(seconds) });
 }
 
 describe('calculateCallSettlement', () => {
@@ -53,13 +53,16 @@ describe('findDueTermination', () => {
         fc.nat(700),
         fc.nat(86_400),
         (expertSecond, studentSecond, delay, extraDelay) => {
-          const lastHeartbeatAt = { expert: toInstant(expertSecond), student: toInstant(studentSecond) };
+          const lastHeartbeatAt = {
+            expert: createInstant(expertSecond),
+            student: createInstant(studentSecond),
+          };
           const call = buildLiveCall({ lastHeartbeatAt });
           const nowSeconds = Math.max(expertSecond, studentSecond) + delay;
-          const termination = findDueTermination(call, toInstant(nowSeconds));
+          const termination = findDueTermination(call, createInstant(nowSeconds));
           fc.pre(termination !== null);
 
-          expect(findDueTermination(call, toInstant(nowSeconds + extraDelay))).toEqual(termination);
+          expect(findDueTermination(call, createInstant(nowSeconds + extraDelay))).toEqual(termination);
         },
       ),
     );
