@@ -4,15 +4,21 @@ import { callFunction } from '../../apps/gwiji/lib/api/callables';
 import { enterText, pressButton } from './support/interactions';
 import { attachToMessage, launchInThread } from './support/threads';
 
-/** Requests 40 uploads of 125 MB. */
-async function exhaustUploadQuota({ services }, threadId) {
-  const clip = { contentType: 'video/mp4', sizeBytes: 125 * BYTES_PER_MEGABYTE };
-  for (let index = 0; index < 40; index++)
-    await callFunction(services.firebase, 'createUploadUrl', {
-      scope: 'threads',
-      ownerId: threadId,
-      ...clip,
-    });
+async function isUploadAccepted({ services }, threadId, sizeMegabytes) {
+  const sizeBytes = sizeMegabytes * BYTES_PER_MEGABYTE;
+  const request = { scope: 'threads', ownerId: threadId, contentType: 'video/mp4', sizeBytes };
+  const [{ status }] = await Promise.allSettled([
+    callFunction(services.firebase, 'createUploadUrl', request),
+  ]);
+  return status === 'fulfilled';
+}
+
+/** The files of the profile have already used part of the quota, so smaller sizes take what remains. */
+async function exhaustUploadQuota(device, threadId) {
+  for (const sizeMegabytes of [150, 10, 1]) {
+    let isAccepted = true;
+    while (isAccepted) isAccepted = await isUploadAccepted(device, threadId, sizeMegabytes);
+  }
 }
 
 it('keeps a photo over the daily upload limit in the chat, with the reason and Retry', async () => {
