@@ -1,7 +1,6 @@
 import { formatTzs, OPEN_WORK_KINDS, type DeletionStatus, type OpenWorkKind } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useExpert } from '../../hooks/app/useSession';
 import type { TabRoutes } from '../../navigation/routes';
 import { MenuRow } from '../common/MenuRow';
 import { SectionHeading } from '../common/SectionHeading';
@@ -22,13 +21,7 @@ const OPEN_WORK_LINKS: Record<OpenWorkKind, { icon: IconName; tabName: keyof Tab
 export function DeletionChecklist({ status: { openCounts, withdrawableTzs } }: { status: DeletionStatus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { verifiedAt } = useExpert();
-
-  function openTab(screen: keyof TabRoutes): void {
-    // An expert who was never verified has no tabs, but can have a balance from a top-up.
-    if (verifiedAt) navigation.navigate('Tabs', { screen }, { pop: true });
-    else navigation.navigate('Verification', undefined, { pop: true });
-  }
+  const openTab = (screen: keyof TabRoutes) => navigation.navigate('Tabs', { screen }, { pop: true });
 
   return (
     <>
