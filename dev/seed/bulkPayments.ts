@@ -16,8 +16,8 @@ import {
   getWalletCollection,
   getWalletTxnCollection,
 } from '../../functions/src/wallet/ledger';
+import { writeDocuments } from './batchWrites';
 
-const BATCH_SIZE = 500;
 const PRICE_MULTIPLIERS = [1, 4, 2, 1, 3, 6, 1, 2, 5, 1, 2];
 
 export const bulkPaymentsSchema = z.object({
@@ -83,12 +83,7 @@ function calculateMonthlyTotals(rows: PaymentTxn[]): EarningsTotals[] {
  */
 export async function seedBulkPayments(firestore: Firestore, options: BulkPaymentOptions): Promise<void> {
   const rows = createPaymentRows(options);
-  for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
-    const rowBatch = firestore.batch();
-    for (const row of rows.slice(offset, offset + BATCH_SIZE))
-      rowBatch.create(getWalletTxnCollection(firestore).doc(row.id), row);
-    await rowBatch.commit();
-  }
+  await writeDocuments(getWalletTxnCollection(firestore), rows);
 
   const sumBatch = firestore.batch();
   for (const totals of calculateMonthlyTotals(rows))

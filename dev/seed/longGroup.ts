@@ -4,10 +4,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { getMessageCollection, getReadCursorCollection } from '../../functions/src/chat/messages';
 import { getGroupCollection } from '../../functions/src/groups/groups';
 import { getMembershipCollection } from '../../functions/src/groups/memberships';
-import { getExpertCollection } from '../../functions/src/profiles/experts';
 import { getDataOrThrow } from '../../functions/src/runtime/collections';
-import { createEmulatorAdminClients } from '../functions/adminClients';
 import type { SimulatorContext } from '../simulator/context';
+import { writeDocuments } from './batchWrites';
+import { createIsolatedProject } from './isolatedProject';
 import { writeSampleMembers } from './sampleMembers';
 
 /** Each member posts once per round. The expert posts last, and every member has read everything. */
@@ -21,52 +21,41 @@ async function writeMessages(
   const members = (await getMembershipCollection(firestore).get()).docs.map((snapshot) => snapshot.data());
   const now = new Date();
 
-  for (let writtenCount = 0; writtenCount < messageCount;) {
-    const batch = firestore.batch();
-    for (const { studentId, studentName } of members.slice(0, messageCount - writtenCount)) {
-      writtenCount += 1;
-      const id = randomUUID();
-      batch.set(getMessageCollection(firestore, chatPath).doc(id), {
-        id,
-        ...(writtenCount === messageCount
-          ? { senderId: expertId }
-          : { senderId: studentId, senderName: studentName }),
-        type: 'text',
-        body: `Message ${writtenCount}`,
-        sentAt: addMilliseconds(now, (writtenCount - messageCount) * MINUTE_MS),
-        deliveredAt: null,
-        readAt: null,
-      });
-    }
-    await batch.commit();
-  }
+  const roundCount = Math.ceil(messageCount / members.length);
+  const memberSenders = Array.from({ length: roundCount }, () => members)
+    .flat()
+    .slice(0, messageCount - 1)
+    .map(({ studentId, studentName }) => ({ senderId: studentId, senderName: studentName }));
+  const messages = [...memberSenders, { senderId: expertId }].map((sender, index) => ({
+    ...sender,
+    id: randomUUID(),
+    type: 'text' as const,
+    body: `Message ${index + 1}`,
+    sentAt: addMilliseconds(now, (index + 1 - messageCount) * MINUTE_MS),
+    deliveredAt: null,
+    readAt: null,
+  }));
+  const cursors = members.map(({ studentId }) => ({ id: studentId, readUpTo: now }));
 
-  const cursorBatch = firestore.batch();
-  for (const { studentId: id } of members)
-    cursorBatch.set(getReadCursorCollection(firestore, chatPath).doc(id), { id, readUpTo: now });
-  await cursorBatch.commit();
+  await writeDocuments(getMessageCollection(firestore, chatPath), messages);
+  await writeDocuments(getReadCursorCollection(firestore, chatPath), cursors);
 }
 
-/** Copies an empty group and its expert to a new project, where no trigger fires, and fills the copy. */
+/** Copies an empty group to an isolated project and fills the copy. */
 export async function copyAsLongGroup(
   { services }: SimulatorContext,
   groupId: string,
   messageCount: number,
 ): Promise<{ projectId: string }> {
   const group = getDataOrThrow(await getGroupCollection(services.firestore).doc(groupId).get());
-  const expert = getDataOrThrow(await getExpertCollection(services.firestore).doc(group.expertId).get());
-  const projectId = `demo-${randomUUID()}`;
-  const { firestore } = createEmulatorAdminClients(projectId);
-  await getExpertCollection(firestore).doc(expert.id).set(expert);
-  await getGroupCollection(firestore)
-    .doc(groupId)
-    .set({ ...group, memberCap: MEMBER_CAP.max });
 
-  await writeSampleMembers(
-    { ...services, firestore },
-    { groupId, seatCount: MEMBER_CAP.max, getAcceptedAt: () => group.createdAt },
-  );
-  await writeMessages(firestore, groupId, expert.id, messageCount);
-  await firestore.terminate();
+  const projectId = await createIsolatedProject(services, group.expertId, async (firestore) => {
+    await writeDocuments(getGroupCollection(firestore), [{ ...group, memberCap: MEMBER_CAP.max }]);
+    await writeSampleMembers(
+      { ...services, firestore },
+      { groupId, seatCount: MEMBER_CAP.max, getAcceptedAt: () => group.createdAt },
+    );
+    await writeMessages(firestore, groupId, group.expertId, messageCount);
+  });
   return { projectId };
 }

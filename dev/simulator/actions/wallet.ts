@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { savePayoutMethodRequestSchema, withdrawalRequestSchema } from '@gwiji/domain';
 import { z } from 'zod';
-import { getDataOrThrow } from '../../../functions/src/runtime/collections';
-import { createEmulatorAdminClients } from '../../functions/adminClients';
 import { bulkPaymentsSchema, seedBulkPayments } from '../../seed/bulkPayments';
+import { createIsolatedProject } from '../../seed/isolatedProject';
 import { SAMPLE_MOBILE_ACCOUNT, seedWalletHistory } from '../../seed/walletHistory';
 import { defineAction } from '../defineAction';
 import { postPaymentEvent } from '../paymentEvents';
@@ -48,18 +47,10 @@ export const walletActions = {
     run: ({ services }, options) => seedBulkPayments(services.firestore, options),
   }),
 
-  /** Copies the expert to a new emulator project and seeds it there, so a large ledger slows no other test. */
   seedIsolatedProject: defineAction({
     input: bulkPaymentsSchema,
-    async run({ services }, options) {
-      const projectId = `demo-${randomUUID()}`;
-      const { firestore } = createEmulatorAdminClients(projectId);
-      const expertSnapshot = await services.firestore.doc(`experts/${options.expertId}`).get();
-      await firestore.doc(expertSnapshot.ref.path).set(getDataOrThrow(expertSnapshot));
-      await seedBulkPayments(firestore, options);
-      await firestore.terminate();
-      return projectId;
-    },
+    run: ({ services }, options) =>
+      createIsolatedProject(services, options.expertId, (firestore) => seedBulkPayments(firestore, options)),
   }),
 
   seedWalletHistory: defineAction({
