@@ -14,7 +14,7 @@ export async function seedDatabase(context: SimulatorContext): Promise<void> {
   const { history: historyLogin, ...otherLogins } = TEST_LOGINS;
   for (const login of Object.values(otherLogins)) await expertActions.createExpert.run(context, login);
 
-  // The control page preselects the newest expert, so this one is created last.
+  // Before any sign-in the control page preselects the newest expert, so this one is created last.
   const { expertId } = await expertActions.createExpert.run(context, historyLogin);
   await context.deadlineMutex.runExclusive(async () => {
     await seedQuestionHistory(context, expertId);

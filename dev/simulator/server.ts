@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
 import express, { type ErrorRequestHandler } from 'express';
+import { z } from 'zod';
 import { LOOPBACK_HOST, type Ports } from '../environment';
 import { getListenHost } from '../stackAddresses';
 import type { SimulatorContext } from './context';
@@ -11,9 +12,10 @@ import { createPushRouter } from './routes/push';
 import { createSmsRouter, createSmtpServer } from './routes/sentMessages';
 
 const sendErrorResponse: ErrorRequestHandler = (error, _request, response, _next) => {
-  response
-    .status(400)
-    .json({ message: error.message, errorCode: error.details?.errorCode ?? error.errorCode ?? error.code });
+  response.status(400).json({
+    message: error instanceof z.ZodError ? z.prettifyError(error) : error.message,
+    errorCode: error.details?.errorCode ?? error.errorCode ?? error.code,
+  });
 };
 
 /** Serves the control page and plays the payment service, the SMS and push routes, the SMTP server and the bucket. */

@@ -10,7 +10,7 @@ import { startHeartbeats, stopHeartbeats } from '../heartbeats';
 import { CALL_SECTION, callIdField } from './callFields';
 import { callSkipActions } from './callSkips';
 import { expertIdField, studentIdField } from './fields';
-import { studentActions } from './students';
+import { getPublicProfileOrThrow } from './students';
 
 async function getCallAndStudent(context: SimulatorContext, callId: string) {
   const call = getDataOrThrow(await getCallCollection(context.services.firestore).doc(callId).get());
@@ -27,9 +27,7 @@ export const callActions = {
       startsInMinutes: z.number().min(0).default(0),
     }),
     async run(context, { expertId, studentId, minutes, startsInMinutes }) {
-      const profile = await studentActions.getPublicProfile.run(context, { expertId, studentId });
-      if (!profile) throw new Error(`Expert ${expertId} has no public profile; approve the expert first.`);
-
+      const profile = await getPublicProfileOrThrow(context, { expertId, studentId });
       const student = await context.getClient(studentId, 'student');
       const { refId, ...payment } = await student.callFunction('bookCall', {
         requestId: randomUUID(),

@@ -1,19 +1,16 @@
-import { contactInputSchema, decodeDocument, parseSignInCode, signInCodeInputSchema } from '@gwiji/domain';
+import { contactInputSchema, decodeDocument, signInCodeInputSchema } from '@gwiji/domain';
 import { z } from 'zod';
 import { getSignInCodeReference } from '../../../functions/src/auth/signInCodes';
 import { defineAction } from '../defineAction';
+import { findLastCodeMessage } from '../routes/sentMessages';
 
 type StoredDocument = Record<string, unknown>;
 
 export const inspectionActions = {
   getSignInCode: defineAction({
     input: z.object({ contact: contactInputSchema }),
-    async run({ sentMessages }, { contact }) {
-      const message = sentMessages.findLast(
-        ({ to, text }) => to === contact.address && parseSignInCode(text).ok,
-      );
-      return signInCodeInputSchema.parse(message?.text);
-    },
+    run: async ({ sentMessages }, { contact }) =>
+      signInCodeInputSchema.parse(findLastCodeMessage(sentMessages, contact.address)?.text),
   }),
 
   expireSignInCode: defineAction({

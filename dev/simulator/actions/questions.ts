@@ -5,7 +5,7 @@ import { getThreadCollection } from '../../../functions/src/threads/threads';
 import { seedQuestionHistory } from '../../seed/questionHistory';
 import { defineAction } from '../defineAction';
 import { expertIdField, studentIdField, threadIdField } from './fields';
-import { studentActions } from './students';
+import { getPublicProfileOrThrow } from './students';
 
 const SECTION = 'Student: questions';
 
@@ -18,9 +18,7 @@ export const questionActions = {
       body: z.string().default('How do I choose a sample size for my survey?'),
     }),
     async run(context, { expertId, studentId, body }) {
-      const profile = await studentActions.getPublicProfile.run(context, { expertId, studentId });
-      if (!profile) throw new Error(`Expert ${expertId} has no public profile; approve the expert first.`);
-
+      const profile = await getPublicProfileOrThrow(context, { expertId, studentId });
       const student = await context.getClient(studentId, 'student');
       const request = { requestId: randomUUID(), expertId, expectedPriceTzs: profile.messageRateTzs, body };
       const { refId, ...payment } = await student.callFunction('askQuestion', request);

@@ -15,11 +15,14 @@
         >Expert
         <select id="expert" data-option-source="Expert"></select
       ></label>
+      <nav id="section-links" aria-label="Sections"></nav>
     </header>
     <main id="sections"></main>
     <aside>
       <h2>Sent codes and messages</h2>
-      <ol id="messages"></ol>
+      <ol id="messages" data-empty-text="Request a code in the app and it appears here."></ol>
+      <h2>Transfers of this expert</h2>
+      <ol id="transfers" data-empty-text="The payment service has received none."></ol>
     </aside>
   </body>
 </html>

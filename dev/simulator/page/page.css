@@ -1,4 +1,6 @@
 :root {
+  --header-height: 124px;
+  scroll-padding-top: calc(var(--header-height) + 12px);
   color-scheme: dark;
   font:
     15px/1.4 system-ui,
@@ -13,24 +15,44 @@ body {
   gap: 0 24px;
   max-width: 1400px;
   margin: 0 auto;
-  padding: 0 24px 48px;
+  padding: 0 24px;
   background: #0e1117;
   color: #f0f4f8;
 }
 header {
   position: sticky;
   top: 0;
-  display: flex;
+  z-index: 1;
+  display: grid;
   grid-column: 1 / -1;
-  flex-wrap: wrap;
+  grid-template-columns: 1fr minmax(0, 480px);
   align-items: center;
-  justify-content: space-between;
+  gap: 0 12px;
+  height: var(--header-height);
   padding: 12px 0;
   border-bottom: 1px solid #243044;
   background: #0e1117;
 }
-header label {
-  width: 320px;
+nav {
+  display: flex;
+  grid-column: 1 / -1;
+  gap: 16px;
+  overflow-x: auto;
+  font-size: 13px;
+  white-space: nowrap;
+}
+a {
+  color: #f5a623;
+}
+aside {
+  position: sticky;
+  top: var(--header-height);
+  display: grid;
+  grid-template-rows: auto 1fr auto 1fr;
+  height: calc(100vh - var(--header-height));
+}
+main {
+  padding-bottom: 48px;
 }
 h1 {
   margin: 0;
@@ -48,7 +70,8 @@ h2 {
 }
 .forms {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(230px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
+  align-items: start;
   gap: 12px;
 }
 form,
@@ -85,7 +108,6 @@ input[type='checkbox'] {
   accent-color: #f5a623;
 }
 button {
-  margin-top: auto;
   border: 0;
   background: #f5a623;
   color: #0e1117;
@@ -113,16 +135,19 @@ output.failed {
 }
 ol {
   display: grid;
-  gap: 12px;
+  align-content: start;
+  gap: 8px;
+  overflow-y: auto;
   margin: 0;
   padding: 0;
 }
 ol:empty::before {
   color: #9aa5b4;
-  content: 'Request a code in the app and it appears here.';
+  content: attr(data-empty-text);
 }
 li {
   gap: 4px;
+  padding: 8px 14px;
 }
 li:first-child {
   border-color: #f5a623;
@@ -135,6 +160,8 @@ small {
     grid-template-columns: 1fr;
   }
   aside {
+    position: static;
     grid-row: 2;
+    height: 60vh;
   }
 }

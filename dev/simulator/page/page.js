@@ -46,6 +46,18 @@ function getControlValue(control) {
   return control.type === 'number' ? control.valueAsNumber : control.value;
 }
 
+/** Returns the result as text. A refusal rejects with its error code and message. */
+async function runAction(name, input) {
+  const response = await fetch(`control/actions/${name}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ expertId: expertSelect.value, ...input }),
+  });
+  const body = await response.json();
+  if (!response.ok) throw new Error(['Refused', body.errorCode, body.message].filter(Boolean).join(': '));
+  return body === null ? 'Done' : JSON.stringify(body, null, 1);
+}
+
 function createForm({ name, title, schema }) {
   const fields = Object.entries(schema.properties).filter(([fieldName]) => fieldName !== 'expertId');
   const button = createElement('button', {}, title);
@@ -58,14 +70,16 @@ function createForm({ name, title, schema }) {
     const input = Object.fromEntries(
       fields.map(([fieldName]) => [fieldName, getControlValue(form.elements[fieldName])]),
     );
-    const response = await fetch(`control/actions/${name}`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ expertId: expertSelect.value, ...input }),
-    }).finally(() => (button.disabled = false));
-    const body = await response.json();
-    output.classList.toggle('failed', !response.ok);
-    output.value = body === null ? 'Done' : JSON.stringify(body, null, 1);
+    try {
+      output.value = '';
+      const resultText = await runAction(name, input);
+      // The next action needs the record that this one created.
+      await refreshState();
+      Object.assign(output, { value: resultText, className: '' });
+    } catch (error) {
+      Object.assign(output, { value: error.message, className: 'failed' });
+    }
+    button.disabled = false;
   });
   return form;
 }
@@ -79,7 +93,8 @@ function renderItems(element, items, createChild) {
 }
 
 async function refreshState() {
-  const response = await fetch(`control/state?${new URLSearchParams({ expertId: expertSelect.value })}`);
+  const expertId = expertSelect.value;
+  const response = await fetch(`control/state?${new URLSearchParams({ expertId })}`);
   const { fieldOptions, sentMessages } = await response.json();
 
   for (const select of document.querySelectorAll('[data-option-source]')) {
@@ -98,18 +113,25 @@ async function refreshState() {
       text,
     ),
   );
+  renderItems(document.querySelector('#transfers'), fieldOptions.Transfer, ({ label }) =>
+    createElement('li', {}, label),
+  );
+  // The other lists belong to `expertId`, which is no longer selected after a sign-in.
+  if (expertSelect.value !== expertId) await refreshState();
 }
 
-// A list follows the newest record until the developer chooses one.
+// A list follows its first record until the developer chooses one.
 document.addEventListener('change', ({ target }) => (target.dataset.chosenValue = target.value));
 expertSelect.addEventListener('change', refreshState);
 
 const forms = await (await fetch('control/actions')).json();
 for (const [section, sectionForms] of Map.groupBy(forms, (form) => form.section)) {
+  const id = section.toLowerCase().replace(/\W+/g, '-');
+  document.querySelector('#section-links').append(createElement('a', { href: `#${id}` }, section));
   document
     .querySelector('#sections')
     .append(
-      createElement('h2', {}, section),
+      createElement('h2', { id }, section),
       createElement('div', { className: 'forms' }, ...sectionForms.map(createForm)),
     );
 }

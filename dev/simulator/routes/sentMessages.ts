@@ -1,3 +1,4 @@
+import { parseSignInCode } from '@gwiji/domain';
 import { Router } from 'express';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -8,6 +9,10 @@ export interface SentMessage {
   to: string;
   text: string;
   sentAt: Date;
+}
+
+export function findLastCodeMessage(sentMessages: SentMessage[], address: string): SentMessage | undefined {
+  return sentMessages.findLast(({ to, text }) => to === address && parseSignInCode(text).ok);
 }
 
 export function createSmsRouter(sentMessages: SentMessage[]): Router {
