@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getGroupPath, getMembershipId } from '@gwiji/domain';
+import { getGroupPath, getMembershipId, type Message } from '@gwiji/domain';
 import { getMessageCollection, getReadCursorCollection } from '../../functions/src/chat/messages';
 import { cancelRenewal } from '../../functions/src/groups/cancelRenewal';
 import { createGroup } from '../../functions/src/groups/createGroup';
@@ -60,7 +60,8 @@ async function seedMessage(
   context: SimulatorContext,
   { expertId, groupId }: SeededGroup,
   { studentId, type, body, ageHours }: SampleGroupMessage,
-): Promise<void> {
+  earlierMessages: Message[],
+): Promise<Message> {
   const { firestore, clock } = createPastServices(context.services, ageHours);
   const chatPath = getGroupPath(groupId);
   const [id, senderId, sentAt] = [randomUUID(), studentId ?? expertId, clock.getNow()];
@@ -70,10 +71,14 @@ async function seedMessage(
       : { type, body };
   const nameFields = studentId && { senderName: SAMPLE_STUDENT_NAMES[studentId] };
 
-  await getMessageCollection(firestore, chatPath)
-    .doc(id)
-    .set({ id, senderId, ...nameFields, ...content, sentAt, deliveredAt: null, readAt: null });
-  await getReadCursorCollection(firestore, chatPath).doc(senderId).set({ id: senderId, readUpTo: sentAt });
+  const message = { id, senderId, ...nameFields, ...content, sentAt, deliveredAt: null, readAt: null };
+  await getMessageCollection(firestore, chatPath).doc(id).set(message);
+
+  // The app writes this position, and the rules would refuse it behind a later one.
+  const readUpTo = earlierMessages.findLast((earlier) => earlier.senderId !== senderId)?.sentAt;
+  if (readUpTo)
+    await getReadCursorCollection(firestore, chatPath).doc(senderId).set({ id: senderId, readUpTo });
+  return message;
 }
 
 async function seedGroup(context: SimulatorContext, expertId: string, sample: SampleGroup): Promise<string> {
@@ -86,7 +91,9 @@ async function seedGroup(context: SimulatorContext, expertId: string, sample: Sa
   for (const member of members) await seedMember(services, group, member);
   for (const { studentId, ageHours } of requests)
     await seedRequest(createPastServices(services, ageHours), group, studentId);
-  for (const message of messages) await seedMessage(context, group, message);
+  const seededMessages: Message[] = [];
+  for (const message of messages)
+    seededMessages.push(await seedMessage(context, group, message, seededMessages));
   return groupId;
 }
 
