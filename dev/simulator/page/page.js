@@ -26,6 +26,7 @@ function createControl(name, schema) {
     name,
     type: schema.type === 'string' ? 'text' : 'number',
     step: 'any',
+    required: schema.default === undefined,
     value: schema.default ?? '',
   });
 }
@@ -96,6 +97,8 @@ async function refreshState() {
   const expertId = expertSelect.value;
   const response = await fetch(`control/state?${new URLSearchParams({ expertId })}`);
   const { fieldOptions, sentMessages } = await response.json();
+  // Another expert was chosen during the request.
+  if (expertSelect.value !== expertId) return;
 
   for (const select of document.querySelectorAll('[data-option-source]')) {
     const { optionSource, chosenValue } = select.dataset;
@@ -116,7 +119,7 @@ async function refreshState() {
   renderItems(document.querySelector('#transfers'), fieldOptions.Transfer, ({ label }) =>
     createElement('li', {}, label),
   );
-  // The other lists belong to `expertId`, which is no longer selected after a sign-in.
+  // A sign-in changes the first expert, and the other lists must follow.
   if (expertSelect.value !== expertId) await refreshState();
 }
 
