@@ -96,6 +96,16 @@ describe('LiveList', () => {
     expect(storage.saveItems).toHaveBeenLastCalledWith(createItems('ab'));
   });
 
+  it('keeps the order of a listener that answered before a prepend', async () => {
+    const { list, getIds, emitPage } = await openList(null);
+
+    const prepending = list.prependItems(createItems('b'));
+    emitPage(0, 'ab');
+    await prepending;
+
+    expect(getIds()).toBe('ab');
+  });
+
   it('ends a page at the item after which the next page starts', async () => {
     const { list, listeners, emitPage } = await openList(null);
     emitPage(0, 'ab');

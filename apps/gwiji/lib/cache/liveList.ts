@@ -84,6 +84,8 @@ export class LiveList<T extends Identified> {
   /** Stores `items`, which are on the server but came from no listener, at the start of the list. */
   async prependItems(items: T[]): Promise<void> {
     await this.getKnownItems();
+    // A listener that has one of the items also supplies the rest, in the server's order.
+    if (this.getLiveItems().some((liveItem) => items.some(({ id }) => id === liveItem.id))) return;
     // A full page may be separated from the known items by a gap.
     const continuation = items.length < this.source.pageSize ? (this.knownItems ?? []) : [];
     this.setKnownItems(removeDuplicates([...items, ...continuation]));
