@@ -51,7 +51,7 @@ export function CallSummary({ call, loadState, onOpenThread, onClose }: CallSumm
         {call && <StudentMenu student={call} source="calls" sourceId={call.id} />}
       </BackBar>
       <ScrollContent footer={footer}>
-        {call ? <CallDetails call={call} /> : <LoadPlaceholder loadState={loadState} />}
+        {call ? <CallDetails call={call} /> : <LoadPlaceholder layout="summary" loadState={loadState} />}
       </ScrollContent>
       {isCancelling && call?.state === 'scheduled' && (
         <CancelCallSheet call={call} onDismiss={() => setIsCancelling(false)} />

@@ -38,7 +38,7 @@ export function EarnedCallsSection() {
           )}
         </RowGroup>
       ) : (
-        <LoadPlaceholder loadState={calls} />
+        <LoadPlaceholder layout="rows" loadState={calls} />
       )}
     </>
   );

@@ -23,7 +23,7 @@ export function DaySectionList<T>({ list, getTime, renderRow, emptyState, header
   const { formatDay } = useDateFormatter();
   return (
     <SectionList
-      {...getPagedListProps(list, emptyState)}
+      {...getPagedListProps(list, emptyState, 'rows')}
       sections={groupIntoDaySections(list.items ?? [], getTime)}
       // A row is about half as high as a card.
       initialNumToRender={10}

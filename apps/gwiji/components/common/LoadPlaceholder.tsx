@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View, type DimensionValue } from 'react-native';
-import { GAP, RADIUS } from '../../constants/theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { GAP } from '../../constants/theme';
 import type { LoadState } from '../../hooks/common/useLiveList';
-import { createThemedStyles, useColors } from '../../hooks/common/useTheme';
+import { useColors } from '../../hooks/common/useTheme';
+import { Skeleton, type SkeletonLayout } from './Skeleton';
 import { StateMessage } from './StateMessage';
-import { SurfaceCard } from './SurfaceCard';
 
-const SKELETON_ROW_COUNT = 4;
-
-export function SkeletonShape({ width, height }: { width: DimensionValue; height: number }) {
-  const styles = useStyles();
-  return <View style={[styles.shape, { width, height }]} />;
+export interface LoadPlaceholderProps {
+  loadState: LoadState;
+  layout?: SkeletonLayout;
 }
 
 /** Stands in for content that is not cached: a skeleton while it loads, and Try again when it cannot. */
-export function LoadPlaceholder({ loadState: { errorCode, retryNow } }: { loadState: LoadState }) {
+export function LoadPlaceholder({
+  loadState: { errorCode, retryNow },
+  layout = 'cards',
+}: LoadPlaceholderProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   if (errorCode) {
     return (
@@ -30,35 +30,16 @@ export function LoadPlaceholder({ loadState: { errorCode, retryNow } }: { loadSt
     );
   }
 
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <SurfaceCard key={index} style={styles.row}>
-          <SkeletonShape width={44} height={44} />
-          <View style={styles.lines}>
-            <SkeletonShape width="50%" height={12} />
-            <SkeletonShape width="85%" height={10} />
-          </View>
-        </SurfaceCard>
-      ))}
-    </View>
-  );
+  return <Skeleton layout={layout} />;
 }
 
 /** The footer of a paged list. */
 export function NextPageIndicator({ isLoading }: { isLoading: boolean }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const colors = useColors();
   return isLoading ? (
     <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} style={styles.indicator} />
   ) : null;
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  list: { gap: GAP },
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  lines: { flex: 1, gap: 10 },
-  shape: { borderRadius: RADIUS.pill, backgroundColor: colors.surfaceRaised },
-  indicator: { padding: GAP },
-}));
+const styles = StyleSheet.create({ indicator: { padding: GAP } });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { CountBadge, type BadgeCount } from './CountBadge';
@@ -11,6 +11,7 @@ interface SegmentedTabsProps<Value> {
   onSelect(value: NoInfer<Value>): void;
 }
 
+/** One row of tabs, which scrolls when a large font scale makes it wider than the screen. */
 export function SegmentedTabs<Value extends string>({
   tabs,
   selectedValue,
@@ -18,7 +19,15 @@ export function SegmentedTabs<Value extends string>({
 }: SegmentedTabsProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.container}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.container}
+      contentContainerStyle={styles.content}
+    >
       {tabs.map(({ value, label, badge }) => {
         const isSelected = value === selectedValue;
         return (
@@ -30,12 +39,7 @@ export function SegmentedTabs<Value extends string>({
             style={styles.tab}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <ThemedText
-                variant="detailStrong"
-                color={isSelected ? 'textPrimary' : 'textSecondary'}
-                numberOfLines={1}
-                style={styles.label}
-              >
+              <ThemedText variant="detailStrong" color={isSelected ? 'textPrimary' : 'textSecondary'}>
                 {label}
               </ThemedText>
               {badge && <CountBadge {...badge} />}
@@ -43,21 +47,21 @@ export function SegmentedTabs<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: 4,
+    flexGrow: 0,
+    flexShrink: 0,
     borderRadius: RADIUS.button,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  tab: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 4 },
+  content: { flexGrow: 1, paddingHorizontal: 4 },
+  tab: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 4 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -68,5 +72,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.input,
   },
   selectedSegment: { backgroundColor: colors.surfaceRaised },
-  label: { flexShrink: 1, fontSize: 14 },
 }));

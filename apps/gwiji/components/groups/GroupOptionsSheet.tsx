@@ -41,9 +41,10 @@ export function GroupOptionsSheet({ group, onEdit, onArchive, onDismiss }: Group
           <SwitchRow
             key={setting}
             title={t(`groups.options.${setting}.title`)}
-            detail={updates[setting].isRunning ? t('common.saving') : t(`groups.options.${setting}.detail`)}
+            detail={t(`groups.options.${setting}.detail`)}
             isOn={group[setting]}
-            isDisabled={!isOnline || updates[setting].isRunning}
+            isDisabled={!isOnline}
+            isSaving={updates[setting].isRunning}
             onChange={(isOn) => updates[setting].runAction({ [setting]: isOn })}
           />
         ))}

@@ -31,6 +31,11 @@ export function MembersTab({ group }: { group: Group }) {
   const [memberToRemove, setMemberToRemove] = useState<AcceptedMembership | null>(null);
   const members = useMembers(group.id, selectedState, searchText);
   const emptyReason = members.isSearch ? 'search' : selectedState;
+  const emptyState = {
+    icon: EMPTY_ICONS[emptyReason],
+    title: t(`groups.members.empty.${emptyReason}.title`),
+    body: t(`groups.members.empty.${emptyReason}.body`),
+  };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -49,11 +54,7 @@ export function MembersTab({ group }: { group: Group }) {
         </ChipGroup>
       </View>
       <FlatList
-        {...getPagedListProps(members, {
-          icon: EMPTY_ICONS[emptyReason],
-          title: t(`groups.members.empty.${emptyReason}.title`),
-          body: t(`groups.members.empty.${emptyReason}.body`),
-        })}
+        {...getPagedListProps(members, emptyState, 'rows')}
         data={members.items}
         renderItem={({ item, index }) => (
           <RowGroupSegment index={index} rowCount={members.items?.length ?? 0}>

@@ -27,7 +27,8 @@ export function PreferenceRow({ preference }: { preference: NotificationPreferen
           replace: DETAIL_PARAMETERS[preference],
         })}
         isOn={isEnabled}
-        isDisabled={!isOnline || saving.isRunning}
+        isDisabled={!isOnline}
+        isSaving={saving.isRunning}
         onChange={saving.runAction}
       />
       <ErrorMessage error={saving.error} />

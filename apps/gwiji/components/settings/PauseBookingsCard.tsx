@@ -20,7 +20,8 @@ export function PauseBookingsCard() {
           title={t('settings.pause')}
           detail={isOnline ? onlineDetail : t('common.needsConnection')}
           isOn={bookingsPaused}
-          isDisabled={!isOnline || saving.isRunning}
+          isDisabled={!isOnline}
+          isSaving={saving.isRunning}
           onChange={(isPaused) => saving.runAction({ bookingsPaused: isPaused })}
         />
       </RowGroup>

@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../hooks/common/useTheme';
 import { useWallet } from '../../hooks/wallet/useWallet';
 import { AccentGlow } from '../common/AccentGlow';
 import { IconAction } from '../common/IconAction';
-import { SkeletonShape } from '../common/LoadPlaceholder';
+import { SkeletonShape } from '../common/Skeleton';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { ThemedButton } from '../common/ThemedButton';
 import { ThemedText } from '../common/ThemedText';

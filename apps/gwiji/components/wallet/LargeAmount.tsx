@@ -1,14 +1,19 @@
 import { formatTzs } from '@gwiji/domain';
+import { useWindowDimensions } from 'react-native';
 import { ThemedText, type ThemedTextProps } from '../common/ThemedText';
 
-/** The length of `TSh 999,999`, which fits a 320 dp screen at 130% font scale. */
-const MAX_LARGE_TEXT_LENGTH = 11;
+/** The mean character width of an amount in the `amountLarge` variant. */
+const CHARACTER_WIDTH = 20;
+/** The screen's gutters plus the padding of a card. */
+const HORIZONTAL_INSET = 70;
 
 export function LargeAmount({ amountTzs, ...textProps }: ThemedTextProps & { amountTzs: number }) {
+  const { width, fontScale } = useWindowDimensions();
   const text = formatTzs(amountTzs);
+  const fitsAtFullSize = text.length * CHARACTER_WIDTH * fontScale <= width - HORIZONTAL_INSET;
   return (
     <ThemedText
-      variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'headline' : 'amountLarge'}
+      variant={fitsAtFullSize ? 'amountLarge' : 'headline'}
       numberOfLines={1}
       adjustsFontSizeToFit
       {...textProps}

@@ -1,7 +1,7 @@
 import { formatTzs } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import { useRefundableAmount } from '../../hooks/wallet/useRefundableAmount';
-import { SkeletonShape } from '../common/LoadPlaceholder';
+import { SkeletonShape } from '../common/Skeleton';
 import { ThemedText } from '../common/ThemedText';
 import { TintedBanner } from '../common/TintedBanner';
 

@@ -6,8 +6,9 @@ import { useStatements } from '../../hooks/wallet/useStatements';
 import { getPeriodStart } from '../../lib/wallet/months';
 import { BottomSheet, type SheetProps } from '../common/BottomSheet';
 import { IconAction } from '../common/IconAction';
-import { LoadPlaceholder, SkeletonShape } from '../common/LoadPlaceholder';
+import { LoadPlaceholder } from '../common/LoadPlaceholder';
 import { OnlineActionButton } from '../common/OnlineActionButton';
+import { SkeletonShape } from '../common/Skeleton';
 import { ThemedText } from '../common/ThemedText';
 import { PeriodStepper } from './PeriodStepper';
 

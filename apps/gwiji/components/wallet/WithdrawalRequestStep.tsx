@@ -30,7 +30,7 @@ export function WithdrawalRequestStep({ onAccepted, ...selectionProps }: Withdra
     const failedState = [submission.loadState, walletState].find(({ errorCode }) => errorCode);
     return (
       <ScrollContent>
-        <LoadPlaceholder loadState={failedState ?? methods} />
+        <LoadPlaceholder layout="summary" loadState={failedState ?? methods} />
       </ScrollContent>
     );
   }

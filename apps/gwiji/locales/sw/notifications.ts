@@ -3,7 +3,7 @@ import type { notifications as english } from '../en/notifications';
 export const notifications: typeof english = {
   title: 'Arifa',
   allow: 'Ruhusu arifa',
-  needsConnection: 'Unganisha intaneti ili uzibadilishe.',
+  needsConnection: 'Unganisha mtandao ili uzibadilishe.',
   permissions: {
     granted: {
       label: 'Zimewashwa',

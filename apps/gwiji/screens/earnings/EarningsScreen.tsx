@@ -29,7 +29,7 @@ export function EarningsScreen() {
         {summary ? (
           <EarningsOverview summary={summary} period={period} />
         ) : (
-          <LoadPlaceholder loadState={loadState} />
+          <LoadPlaceholder layout="chart" loadState={loadState} />
         )}
         {summary && <EarnedCallsSection />}
       </ScrollContent>

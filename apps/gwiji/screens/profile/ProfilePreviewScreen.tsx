@@ -75,7 +75,7 @@ export function ProfilePreviewScreen({ navigation }: ScreenProps<'Profile'>) {
             ))}
           </RowGroup>
         ) : (
-          <LoadPlaceholder loadState={credentials} />
+          <LoadPlaceholder layout="rows" loadState={credentials} />
         )}
       </ScrollContent>
     </ScreenFrame>

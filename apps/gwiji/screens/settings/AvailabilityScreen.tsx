@@ -12,7 +12,7 @@ import { useAvailabilityForm } from '../../hooks/settings/useAvailabilityForm';
 export function AvailabilityScreen() {
   const { t } = useTranslation();
   const { loadState, slots, setSlots, isDirty, isSaved, saving, saveSlots } = useAvailabilityForm();
-  if (!slots) return <PendingScreen title={t('availability.title')} loadState={loadState} />;
+  if (!slots) return <PendingScreen title={t('availability.title')} layout="rows" loadState={loadState} />;
 
   return (
     <ScreenFrame>

@@ -40,7 +40,7 @@ export function PayoutMethodsScreen({ navigation }: ScreenProps<'PayoutMethods'>
           )
         }
       >
-        {!methods && <LoadPlaceholder loadState={loadState} />}
+        {!methods && <LoadPlaceholder layout="rows" loadState={loadState} />}
         {methods?.length === 0 && (
           <StateMessage
             icon="bank-outline"

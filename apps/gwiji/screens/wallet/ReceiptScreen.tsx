@@ -14,7 +14,7 @@ export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>) {
     <ScreenFrame>
       <BackBar title={t('wallet.receipt.title')} />
       <ScrollContent>
-        {txn ? <TxnReceipt txn={txn} /> : <LoadPlaceholder loadState={loadState} />}
+        {txn ? <TxnReceipt txn={txn} /> : <LoadPlaceholder layout="summary" loadState={loadState} />}
       </ScrollContent>
     </ScreenFrame>
   );

@@ -30,7 +30,7 @@ export function SavedRepliesSheet({ onSelect, onDismiss }: SheetProps & { onSele
   }
 
   function renderReplies() {
-    if (!replies) return <LoadPlaceholder loadState={loadState} />;
+    if (!replies) return <LoadPlaceholder layout="rows" loadState={loadState} />;
     if (replies.length === 0) {
       return (
         <StateMessage
