@@ -48,7 +48,9 @@ export const THEME_COLORS: Record<ThemeName, ThemeColors> = { dark: DARK_COLORS,
 
 /** Returns the six-digit `color` as a 12% background with a 28% border. */
 export function createTint(color: string) {
-  return { backgroundColor: `${color}1F`, borderColor: `${color}47` };
+  // The light theme's `accentText` is a dark brown, which would give a grey tint.
+  const baseColor = color === LIGHT_COLORS.accentText ? LIGHT_COLORS.accentFill : color;
+  return { backgroundColor: `${baseColor}1F`, borderColor: `${baseColor}47` };
 }
 
 export const GUTTER = 16;

@@ -48,7 +48,7 @@ export function SignInIntroduction() {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: GAP, paddingHorizontal: 4, paddingBottom: GAP },
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  brand: { marginBottom: 28 },
+  brand: { flexWrap: 'wrap', marginBottom: 28 },
   headline: { marginBottom: 4 },
   benefit: { flex: 1 },
 });

@@ -19,7 +19,8 @@ export function CallBreakdown({ call }: { call: Call }) {
       {isCallFinished(call) && (
         <ValueRow
           label={t('calls.summary.duration')}
-          value={`${formatMediaDuration(billedSeconds)} · ${billedText}`}
+          value={formatMediaDuration(billedSeconds)}
+          detail={billedText}
         />
       )}
       <ValueRow

@@ -62,7 +62,7 @@ export function CallNoticeCard({ notice, call, onEnd, onRetry }: CallNoticeCardP
     case 'noMedia':
       return (
         <CallCard icon="video-off-outline" color="accentText" title={title} body={body}>
-          <ThemedButton label={t('calls.notices.noMedia.action')} onPress={onEnd} />
+          <ThemedButton variant="danger" label={t('calls.notices.noMedia.action')} onPress={onEnd} />
         </CallCard>
       );
     case 'captureFailed':

@@ -15,6 +15,7 @@ import { ListRow } from '../common/ListRow';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { UserAvatar } from '../common/UserAvatar';
+import { WideWindowOnly } from '../common/WideWindowOnly';
 
 /** Student, time, minutes and net. A call without billed minutes shows its outcome instead. */
 export const CallRow = memo(function CallRow({ call, showsDay }: { call: Call; showsDay?: boolean }) {
@@ -29,7 +30,11 @@ export const CallRow = memo(function CallRow({ call, showsDay }: { call: Call; s
       <ListRow
         title={call.studentName}
         detail={`${timeText} · ${minutes > 0 ? t('common.minuteCount', { minutes }) : describeCallState(call, t)}`}
-        leading={<UserAvatar name={call.studentName} photoUrl={call.studentPhotoUrl} size={40} />}
+        leading={
+          <WideWindowOnly>
+            <UserAvatar name={call.studentName} photoUrl={call.studentPhotoUrl} size={40} />
+          </WideWindowOnly>
+        }
         trailing={
           <ThemedText variant="amount" color={call.netTzs > 0 ? 'success' : 'textSecondary'}>
             {formatSignedInteger(call.netTzs)}

@@ -43,7 +43,7 @@ export function IncomingCallView({ call, onAccept }: { call: Call; onAccept(): v
         </View>
       </ScrollView>
       <View style={styles.footer}>
-        <ErrorMessage error={accepting.error ?? rejecting.error} />
+        {isOnline && <ErrorMessage error={accepting.error ?? rejecting.error} />}
         <View style={styles.buttons}>
           <RoundCallButton
             isLarge

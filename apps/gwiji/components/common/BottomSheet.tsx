@@ -104,6 +104,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 10,
     paddingBottom: 2,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 6 },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));

@@ -55,7 +55,12 @@ export function ConfirmationContent({
         isLoading={isRunning}
         isDisabled={Boolean(blockerText)}
       />
-      <ThemedButton variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
+      <ThemedButton
+        variant="secondary"
+        label={cancelLabel ?? t('common.cancel')}
+        isDisabled={isRunning}
+        onPress={onDismiss}
+      />
     </>
   );
 }

@@ -20,6 +20,9 @@ export function ScrollContent({ footer, children }: PropsWithChildren<{ footer?:
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - GUTTER > viewportHeight;
 
   return (
     <>
@@ -28,6 +31,8 @@ export function ScrollContent({ footer, children }: PropsWithChildren<{ footer?:
         bottomOffset={footerHeight + INPUT_CLEARANCE}
         extraKeyboardSpace={-bottom}
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={styles.scrollView}
         contentContainerStyle={contentStyles.scrollable}
       >
@@ -37,7 +42,7 @@ export function ScrollContent({ footer, children }: PropsWithChildren<{ footer?:
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={styles.footer}
+            style={[styles.footer, isOverflowing && styles.dividedFooter]}
           >
             {footer}
           </View>
@@ -52,8 +57,11 @@ const useStyles = createThemedStyles((colors) => ({
   footer: {
     gap: 8,
     paddingHorizontal: GUTTER,
-    paddingTop: 8,
+    paddingTop: 10,
     paddingBottom: GUTTER,
+    borderTopWidth: 1,
+    borderColor: colors.background,
     backgroundColor: colors.background,
   },
+  dividedFooter: { borderColor: colors.outline },
 }));

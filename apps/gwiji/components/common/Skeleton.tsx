@@ -15,7 +15,7 @@ interface SkeletonShapeProps {
 
 export function SkeletonShape({ width, height, borderRadius = RADIUS.pill }: SkeletonShapeProps) {
   const colors = useColors();
-  return <View style={{ width, height, borderRadius, backgroundColor: colors.surfaceRaised }} />;
+  return <View style={{ width, height, borderRadius, backgroundColor: colors.outline }} />;
 }
 
 function RowSkeleton({ titleWidth }: { titleWidth: DimensionValue }) {
@@ -83,7 +83,21 @@ function SummarySkeleton() {
   );
 }
 
-const LAYOUTS = { cards: CardsSkeleton, rows: RowsSkeleton, chart: ChartSkeleton, summary: SummarySkeleton };
+function MessagesSkeleton() {
+  return LINE_WIDTHS.map((width, index) => (
+    <View key={width} style={index % 2 === 1 && styles.outgoingMessage}>
+      <SkeletonShape width={width} height={52} borderRadius={RADIUS.card} />
+    </View>
+  ));
+}
+
+const LAYOUTS = {
+  cards: CardsSkeleton,
+  rows: RowsSkeleton,
+  chart: ChartSkeleton,
+  summary: SummarySkeleton,
+  messages: MessagesSkeleton,
+};
 
 export type SkeletonLayout = keyof typeof LAYOUTS;
 
@@ -108,5 +122,6 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: 10 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-around', marginTop: GAP },
+  outgoingMessage: { alignItems: 'flex-end' },
   total: { alignItems: 'center', gap: GAP, paddingVertical: GAP },
 });

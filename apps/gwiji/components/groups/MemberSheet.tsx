@@ -1,34 +1,23 @@
-import { formatTzs, type AcceptedMembership } from '@gwiji/domain';
+import type { AcceptedMembership } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { StudentSafetyRows } from '../accounts/StudentSafetyRows';
 import { BottomSheet, type SheetProps } from '../common/BottomSheet';
-import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/SurfaceCard';
-import { ThemedText } from '../common/ThemedText';
+import { AmountRow, ValueRow } from '../wallet/ValueRow';
 import { MEMBERSHIP_DATE_PATTERN } from './MemberRow';
 
 export function MemberSheet({ member, onDismiss }: SheetProps & { member: AcceptedMembership }) {
   const { t } = useTranslation();
   const { formatPattern } = useDateFormatter();
-  const facts = [
-    { label: t('groups.member.joined'), value: formatPattern(member.acceptedAt, MEMBERSHIP_DATE_PATTERN) },
-    { label: t('groups.member.paidUntil'), value: formatPattern(member.paidUntil, MEMBERSHIP_DATE_PATTERN) },
-    { label: t('groups.form.price'), value: formatTzs(member.priceTzs) },
-  ];
+  const formatDate = (date: Date) => formatPattern(date, MEMBERSHIP_DATE_PATTERN);
 
   return (
     <BottomSheet title={member.studentName} onDismiss={onDismiss}>
       <RowGroup>
-        {facts.map(({ label, value }) => (
-          <ListRow
-            key={label}
-            title={label}
-            titleVariant="body"
-            titleColor="textSecondary"
-            trailing={<ThemedText variant="bodyStrong">{value}</ThemedText>}
-          />
-        ))}
+        <ValueRow label={t('groups.member.joined')} value={formatDate(member.acceptedAt)} />
+        <ValueRow label={t('groups.member.paidUntil')} value={formatDate(member.paidUntil)} />
+        <AmountRow label={t('groups.form.price')} amountTzs={member.priceTzs} />
       </RowGroup>
       <StudentSafetyRows student={member} source="groups" sourceId={member.groupId} onDismiss={onDismiss} />
     </BottomSheet>

@@ -27,7 +27,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, call }: { thread: T
       <SurfaceCard style={styles.card}>
         <UserAvatar name={thread.studentName} photoUrl={thread.studentPhotoUrl} />
         <View style={styles.lines}>
-          <View style={styles.line}>
+          <View style={[styles.line, styles.wrappingLine]}>
             <ThemedText variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {thread.studentName}
             </ThemedText>
@@ -48,7 +48,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, call }: { thread: T
               label={t('inbox.unreadCount', { count: expertUnreadCount })}
             />
           </View>
-          <View style={styles.line}>
+          <View style={[styles.line, styles.wrappingLine]}>
             {thread.kind === 'question' ? <ThreadStatusPill thread={thread} /> : <CallPill call={call} />}
             <ThemedText variant="caption" color="textSecondary" style={styles.time}>
               {formatListTime(thread.lastMessageAt)}
@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: GAP },
   lines: { flex: 1, gap: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  name: { flex: 1, fontSize: 16 },
+  wrappingLine: { flexWrap: 'wrap', rowGap: 0 },
+  name: { flex: 1, minWidth: '35%', fontSize: 16 },
   refundedAmount: { textDecorationLine: 'line-through' },
   time: { marginLeft: 'auto' },
 });

@@ -1,7 +1,7 @@
 import { getThreadPath, type Thread } from '@gwiji/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { StudentMenu } from '../accounts/StudentMenu';
 import { TypingLabel } from '../chat/TypingLabel';
@@ -9,24 +9,21 @@ import { ChoiceChip } from '../common/ChoiceChip';
 import { ThemedText } from '../common/ThemedText';
 import { BackBar } from '../common/TitleBar';
 import { UserAvatar } from '../common/UserAvatar';
+import { WideWindowOnly } from '../common/WideWindowOnly';
 import { CloseThreadSheet } from './CloseThreadSheet';
 import { DeclineSheet } from './DeclineSheet';
-
-/** On a narrower window, measured at the font scale, the name needs the avatar's space. */
-const MIN_WIDTH_WITH_AVATAR = 340;
 
 export function ThreadHeader({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'decline' | 'close' | null>(null);
 
   return (
     <View style={styles.header}>
       <BackBar>
-        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && (
+        <WideWindowOnly>
           <UserAvatar name={thread.studentName} photoUrl={thread.studentPhotoUrl} size={38} />
-        )}
+        </WideWindowOnly>
         <View style={styles.text}>
           <ThemedText role="heading" variant="subtitle" numberOfLines={1}>
             {thread.studentName}

@@ -1,4 +1,4 @@
-import { formatTzs, getAvailableTzs, type Wallet } from '@gwiji/domain';
+import { formatTzs, getAvailableTzs, MIN_WITHDRAWAL_TZS, type Wallet } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -46,6 +46,7 @@ export function BalanceCard() {
   const { wallet, loadState } = useWallet();
   const [isHidden, setIsHidden] = usePreference('isBalanceHidden');
   const isNegative = wallet !== null && getAvailableTzs(wallet) < 0;
+  const isBelowMinimum = wallet !== null && getAvailableTzs(wallet) < MIN_WITHDRAWAL_TZS;
 
   return (
     <>
@@ -67,6 +68,7 @@ export function BalanceCard() {
           />
         </View>
         <ThemedButton
+          variant={isBelowMinimum ? 'secondary' : 'primary'}
           icon="arrow-top-right"
           label={t('wallet.withdraw.title')}
           isDisabled={!isOnline}

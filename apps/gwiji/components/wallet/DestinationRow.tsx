@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDestination } from '../../lib/wallet/descriptions';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
+import { WideWindowOnly } from '../common/WideWindowOnly';
 import { PAYOUT_KIND_APPEARANCE } from './appearance';
 
 interface DestinationRowProps {
@@ -18,7 +19,11 @@ export function DestinationRow({ destination, trailing }: DestinationRowProps) {
     <ListRow
       title={formatDestination(destination, t)}
       detail={label ? `${holderName} · ${label}` : holderName}
-      leading={<IconCircle {...PAYOUT_KIND_APPEARANCE[kind]} />}
+      leading={
+        <WideWindowOnly>
+          <IconCircle {...PAYOUT_KIND_APPEARANCE[kind]} />
+        </WideWindowOnly>
+      }
       trailing={trailing}
     />
   );

@@ -16,10 +16,13 @@ function LabelledRow({ label, isTotal, children }: PropsWithChildren<{ label: st
   );
 }
 
-export function ValueRow({ label, value }: { label: string; value: string }) {
+export function ValueRow({ label, value, detail }: { label: string; value: string; detail?: string }) {
   return (
     <LabelledRow label={label}>
-      <ThemedText align="right">{value}</ThemedText>
+      <ThemedText variant="bodyStrong" align="right">
+        {value}
+        {detail ? <ThemedText variant="detail" color="textSecondary">{` · ${detail}`}</ThemedText> : null}
+      </ThemedText>
     </LabelledRow>
   );
 }

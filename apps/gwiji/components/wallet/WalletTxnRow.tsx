@@ -2,17 +2,15 @@ import { formatSignedInteger, type WalletTxn, type WalletTxnType } from '@gwiji/
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatClockTime } from '../../lib/dates';
 import { describeTxn } from '../../lib/wallet/descriptions';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
+import { WideWindowOnly } from '../common/WideWindowOnly';
 import { getTxnAppearance, STATE_APPEARANCE } from './appearance';
-
-/** Below this screen width at 100% font scale, the icon would leave too little space for the title. */
-const MIN_WIDTH_FOR_ICON = 340;
 
 interface WalletTxnRowProps {
   txn: WalletTxn;
@@ -22,7 +20,6 @@ interface WalletTxnRowProps {
 export const WalletTxnRow = memo(function WalletTxnRow({ txn, listedType }: WalletTxnRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
   const { title, detail } = describeTxn(txn, t);
   const isFailed = txn.state === 'failed';
   const amountColor = txn.amountTzs > 0 ? 'success' : 'textPrimary';
@@ -32,7 +29,11 @@ export const WalletTxnRow = memo(function WalletTxnRow({ txn, listedType }: Wall
       <ListRow
         title={title}
         detail={`${detail} · ${formatClockTime(txn.createdAt)}`}
-        leading={width / fontScale >= MIN_WIDTH_FOR_ICON && <IconCircle {...getTxnAppearance(txn)} />}
+        leading={
+          <WideWindowOnly>
+            <IconCircle {...getTxnAppearance(txn)} />
+          </WideWindowOnly>
+        }
         trailing={
           <View style={styles.trailing}>
             <ThemedText

@@ -70,7 +70,7 @@ export const calls: typeof english = {
       title: 'Inaunganisha tena…',
       body: 'Simu hukatika mmoja wenu akikosa mtandao kwa sekunde 60.',
     },
-    secondsLeft: 'Bado sekunde {{seconds}}.',
+    secondsLeft: 'Bado sekunde\u00A0{{seconds}}.',
     noMedia: {
       title: 'Bado hakuna sauti wala picha',
       body: 'Unaweza kusubiri, au ukate sasa na mwanafunzi arejeshewe {{refund}}.',
@@ -105,7 +105,7 @@ export const calls: typeof english = {
       'Simu imeisha. Unalipwa hadi pale mtandao wako ulipokatika, na muhtasari utakuwa kwenye Mapato.',
   },
   summary: {
-    title: 'Muhtasari wa simu',
+    title: 'Muhtasari',
     earned: 'Umepata',
     willEarn: 'Unapata',
     inWallet: 'Tayari ziko kwenye pochi yako',

@@ -48,6 +48,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         </View>
         <TextField
           label={t('auth.codeLabel')}
+          placeholder="••••••"
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"

@@ -15,7 +15,7 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>) {
   const { t } = useTranslation();
   const { groupId, tab = 'chat' } = route.params;
   const { document: group, ...loadState } = useGroup(groupId);
-  if (!group) return <PendingScreen loadState={loadState} />;
+  if (!group) return <PendingScreen layout={tab === 'chat' ? 'messages' : 'cards'} loadState={loadState} />;
 
   return (
     <ScreenFrame>

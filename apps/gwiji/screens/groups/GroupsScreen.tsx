@@ -26,6 +26,7 @@ export function GroupsScreen() {
     <ScreenFrame>
       <TitleBar title={t('groups.title')}>
         <View style={styles.createButton}>
+          <View style={styles.createButtonFill} />
           <IconAction icon="plus" color="onAccentFill" label={t('groups.new')} onPress={openEditor} />
         </View>
       </TitleBar>
@@ -55,9 +56,10 @@ export function GroupsScreen() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  createButton: {
-    marginRight: GAP,
-    marginVertical: 10,
+  createButton: { marginRight: 8 },
+  createButtonFill: {
+    position: 'absolute',
+    inset: 4,
     borderRadius: RADIUS.button,
     backgroundColor: colors.accentFill,
   },
