@@ -11,6 +11,8 @@ it('deletes an account from Settings and returns to sign-in', async () => {
   await app.pressButton('Delete account');
   await app.pressButton('Delete my account');
   await app.pressButton('Yes, delete');
+  // The function's response and the profile listener each render Done. The listener also unmounts the tabs.
+  await app.page.getByRole('tablist', { includeHidden: true }).first().waitFor({ state: 'detached' });
   await app.pressButton('Done');
   await app.waitForText('Send code');
 

@@ -1,14 +1,20 @@
 import { expect, it } from 'vitest';
 import { runAction } from '../../dev/simulator/client';
 import { openApp } from './support/appPage';
-import { attachFixture, FAKE_MICROPHONE_ARGUMENTS, sendDraft, startVoiceNote } from './support/chatSteps';
+import {
+  attachFixture,
+  FAKE_MICROPHONE_ARGUMENTS,
+  findTicks,
+  sendDraft,
+  startVoiceNote,
+} from './support/chatSteps';
 
 it('answers a voice note with a photo and a recording', async () => {
   const { contact, expertId } = await runAction('createExpert', {});
   const { threadId } = await runAction('askQuestion', { expertId });
   await runAction('sendStudentMedia', { threadId, type: 'voice' });
   const app = await openApp({}, FAKE_MICROPHONE_ARGUMENTS);
-  const sentTicks = app.page.getByRole('img', { name: 'Sent', exact: true });
+  const sentTicks = findTicks(app, 'sent');
 
   await app.signIn(contact);
   await app.pressButton('Voice note · 0:12');

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { runAction } from '../../dev/simulator/client';
 import { openApp } from './support/appPage';
-import { sendDraft } from './support/chatSteps';
+import { findTicks, sendDraft } from './support/chatSteps';
 
 /** Each request of a Firestore stream carries the id of its WebChannel session. */
 const getSessionId = (url) => new URL(url).searchParams.get('SID');
@@ -16,17 +16,14 @@ it('sends a reply after the streams died while the device stayed online', async 
   await app.pressButton('Neema Kimaro');
   await app.enterText('Reply', 'First');
   await sendDraft(app);
+  await findTicks(app, 'sent').waitFor();
   await app.waitForText('In progress');
   const deadSessionIds = [...sessionIds].filter(Boolean);
-  // A route handler that never continues leaves each request unanswered.
-  await app.page.route(
-    (url) => deadSessionIds.includes(getSessionId(url)),
-    () => {},
-  );
+  await app.stallRequests((url) => deadSessionIds.includes(getSessionId(url)));
 
   await app.enterText('Reply', 'Second');
   await sendDraft(app);
-  await app.page.getByRole('img', { name: 'Sent', exact: true }).nth(1).waitFor();
+  await findTicks(app, 'sent').nth(1).waitFor();
 
   const messages = await runAction('listThreadMessages', { threadId });
   expect(messages.map(({ body }) => body)).toEqual(['What is a p-value?', 'First', 'Second']);

@@ -1,7 +1,13 @@
 import { describe, it } from 'vitest';
 import { runAction } from '../../../dev/simulator/client';
 import { openApp } from '../support/appPage';
-import { captureScreen, EXTREME_VARIANT, LONGEST_NAME, STANDARD_VARIANTS } from '../support/capture';
+import {
+  captureScreen,
+  captureSubmitStates,
+  EXTREME_VARIANT,
+  LONGEST_NAME,
+  STANDARD_VARIANTS,
+} from '../support/capture';
 
 describe.each([
   ...STANDARD_VARIANTS.map((variant) => ({
@@ -36,6 +42,9 @@ describe.each([
     await app.findControl('radio', t('accounts.report.categories.cheating')).click();
     await app.enterText(t('accounts.report.details'), 'He asked me to sit his online exam.');
     await captureState('report-filled');
+    await captureSubmitStates(app, 'report', /createReport/, () =>
+      app.pressButton(t('accounts.report.send')),
+    );
     await app.pressButton(t('accounts.report.send'));
     await app.waitForText(t('accounts.report.sentTitle'));
     await captureState('report-sent');
@@ -78,11 +87,7 @@ describe.each([
     await app.findControl('button', t('accounts.deletion.title')).scrollIntoViewIfNeeded();
     await captureState('settings-account');
 
-    await app.setOnline(false);
     await app.pressButton(t('accounts.deletion.title'));
-    await app.waitForText(t('common.loadFailed'));
-    await captureState('deleteAccount-offline');
-    await app.setOnline(true);
     await app.waitForText(t('accounts.deletion.readyTitle'));
     await captureState('deleteAccount-ready');
     await app.pressButton(t('accounts.deletion.action'));

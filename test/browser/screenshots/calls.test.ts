@@ -3,14 +3,16 @@ import { PROJECT_ID } from '../../../dev/environment';
 import { createEmulatorAdminClients } from '../../../dev/functions/adminClients';
 import { runAction } from '../../../dev/simulator/client';
 import { openAppForCalls } from '../support/calls';
-import { captureScreen, EXTREME_VARIANT, LONGEST_NAME, STANDARD_VARIANTS } from '../support/capture';
+import {
+  captureScreen,
+  captureSubmitStates,
+  captureWithText,
+  EXTREME_VARIANT,
+  LONGEST_NAME,
+  STANDARD_VARIANTS,
+} from '../support/capture';
 
 const BOOKING = { studentId: 'sample-baraka', minutes: 15 };
-
-async function captureWhenShown(app, translationKey, name) {
-  await app.waitForText(app.t(translationKey));
-  await captureScreen(app, name);
-}
 
 describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
   it('captures a call from its ring to its summary', async () => {
@@ -33,17 +35,17 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.reportMediaStatus({ quality: 'hd' });
 
     await runAction('skipToCallEnd', { callId });
-    await captureWhenShown(app, 'calls.notices.endingSoon.title', 'call-endingSoon');
+    await captureWithText(app, t('calls.notices.endingSoon.title'), 'call-endingSoon');
     await runAction('queueGatewayOutcome', { expertId, outcome: 'pending' });
     const { paymentId } = await runAction('requestExtension', { callId });
-    await captureWhenShown(app, 'calls.extension.awaitingPayment', 'call-extensionRequested');
+    await captureWithText(app, t('calls.extension.awaitingPayment'), 'call-extensionRequested');
     await runAction('sendPaymentEvent', { transferId: paymentId });
     await app.waitForText('4,250');
     await captureScreen(app, 'call-extensionPaid');
     await app.pressButton(t('calls.extension.accept', { minutes: 5 }));
     await app.waitForText(t('calls.live.leftOf', { total: '20:00' }));
     await runAction('skipToCallEnd', { callId, remainingSeconds: 0 });
-    await captureWhenShown(app, 'calls.outcomes.timeExpired', 'callSummary-timeExpired');
+    await captureWithText(app, t('calls.outcomes.timeExpired'), 'callSummary-timeExpired');
   });
 
   it('captures connection problems', async () => {
@@ -55,7 +57,7 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.acceptRing();
     await captureScreen(app, 'call-connecting');
     await runAction('skipToCallEnd', { callId, remainingSeconds: 869 });
-    await captureWhenShown(app, 'calls.notices.noMedia.title', 'call-noMedia');
+    await captureWithText(app, t('calls.notices.noMedia.title'), 'call-noMedia');
     await app.reportMediaStatus({ connectionState: 'captureFailed', localStreamUrl: null });
     await captureScreen(app, 'call-captureFailed');
     await app.reportMediaStatus({
@@ -66,12 +68,12 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     });
     await captureScreen(app, 'call-studentCameraOff');
     await app.reportMediaStatus({ connectionState: 'reconnecting', isRemoteCameraOn: true });
-    await captureWhenShown(app, 'calls.notices.mediaReconnecting.body', 'call-mediaReconnecting');
+    await captureWithText(app, t('calls.notices.mediaReconnecting.body'), 'call-mediaReconnecting');
     await runAction('dropCall', { callId });
     await runAction('backdateStudentHeartbeat', { callId, gapSeconds: 25 });
-    await captureWhenShown(app, 'calls.notices.studentReconnecting.title', 'call-studentReconnecting');
+    await captureWithText(app, t('calls.notices.studentReconnecting.title'), 'call-studentReconnecting');
     await app.setOnline(false);
-    await captureWhenShown(app, 'calls.notices.expertReconnecting.body', 'call-reconnecting');
+    await captureWithText(app, t('calls.notices.expertReconnecting.body'), 'call-reconnecting');
     await app.pressButton(t('calls.live.end'));
     await captureScreen(app, 'call-leave');
     await app.pressButton(t('calls.end.leave'));
@@ -83,8 +85,9 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     const { t, page } = app;
 
     await app.receiveRing(BOOKING);
+    await captureSubmitStates(app, 'call', /acceptCall/, () => app.pressButton(t('calls.incoming.accept')));
     await app.setOnline(false);
-    await captureWhenShown(app, 'calls.incoming.offline', 'call-incomingOffline');
+    await captureWithText(app, t('calls.incoming.offline'), 'call-incomingOffline');
     await app.setOnline(true);
     await page.evaluate(() => {
       navigator.permissions.query = async () => ({ state: 'denied' });
@@ -92,10 +95,10 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
         Promise.reject(new DOMException('Denied', 'NotAllowedError'));
     });
     await app.pressButton(t('calls.incoming.accept'));
-    await captureWhenShown(app, 'media.permissions.microphone.title', 'call-permission');
+    await captureWithText(app, t('media.permissions.microphone.title'), 'call-permission');
     await app.dismissSheet();
     await app.pressButton(t('calls.incoming.reject'));
-    await captureWhenShown(app, 'calls.summary.refunded', 'callSummary-rejected');
+    await captureWithText(app, t('calls.summary.refunded'), 'callSummary-rejected');
   });
 
   it('captures the lists of calls', async () => {
@@ -112,7 +115,7 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await captureScreen(app, 'calls-cancel');
     await app.dismissSheet();
     await app.pressButton('Baraka Mushi');
-    await captureWhenShown(app, 'calls.upcoming.hint', 'callSummary-scheduled');
+    await captureWithText(app, t('calls.upcoming.hint'), 'callSummary-scheduled');
     await app.goBack();
     await app.goBack();
 
@@ -123,7 +126,7 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.waitForText('Elia Massawe');
     await captureScreen(app, 'calls-history');
     await app.pressButton('Juma Mrisho');
-    await captureWhenShown(app, 'calls.outcomes.endedByExpert', 'callSummary-endedEarly');
+    await captureWithText(app, t('calls.outcomes.endedByExpert'), 'callSummary-endedEarly');
   });
 });
 
@@ -147,7 +150,7 @@ it('captures a call on a small screen with large text, a long name and the highe
   await app.pressButton(t('calls.live.end'));
   await captureScreen(app, 'call-endExtreme');
   await app.pressButton(t('calls.end.confirm'));
-  await captureWhenShown(app, 'calls.summary.earned', 'callSummary-extreme');
+  await captureWithText(app, t('calls.summary.earned'), 'callSummary-extreme');
   await app.pressButton(t('common.done'));
 
   await runAction('bookCall', { ...booking, startsInMinutes: 4_000 });
@@ -158,5 +161,5 @@ it('captures a call on a small screen with large text, a long name and the highe
   await captureScreen(app, 'calls-upcomingExtreme');
   await app.pressButton(t('calls.cancel.action'));
   await app.pressButton(t('calls.cancel.confirm'));
-  await captureWhenShown(app, 'calls.upcoming.emptyTitle', 'calls-upcomingEmpty');
+  await captureWithText(app, t('calls.upcoming.emptyTitle'), 'calls-upcomingEmpty');
 });

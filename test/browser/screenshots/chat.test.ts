@@ -1,10 +1,14 @@
+import { readFile } from 'node:fs/promises';
+import { LARGE_CLIP_BYTES } from '@gwiji/domain';
 import { describe, it } from 'vitest';
 import { runAction } from '../../../dev/simulator/client';
+import { getFixturePath } from '../../../dev/simulator/fixtures';
 import { openApp } from '../support/appPage';
 import { captureScreen, EXTREME_VARIANT, LONGEST_NAME, STANDARD_VARIANTS } from '../support/capture';
 import {
   attachFixture,
   FAKE_MICROPHONE_ARGUMENTS,
+  findTicks,
   pressAndHold,
   sendDraft,
   startVoiceNote,
@@ -30,11 +34,7 @@ async function sendText(app, text) {
   await sendDraft(app);
 }
 
-const waitForTick = (app, status) =>
-  app.page
-    .getByRole('img', { name: app.t(`chat.delivery.${status}`), exact: true })
-    .first()
-    .waitFor();
+const waitForTick = (app, status) => findTicks(app, status).first().waitFor();
 
 describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
   it('captures a conversation and the composer', async () => {
@@ -72,9 +72,13 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.setOnline(false);
     await sendDraft(app);
     await captureScreen(app, 'chat-queued');
-    await app.setOnline(true);
     await app.pressButton(t('chat.composer.attach'));
     await captureScreen(app, 'chat-attach');
+    await app.dismissSheet();
+    await app.goBack();
+    await app.pressTab(t('settings.title'));
+    await app.pressButton(t('settings.signOut.action'));
+    await captureScreen(app, 'settings-signOutUnsent');
   });
 
   it('captures transfers', async () => {
@@ -84,10 +88,9 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     const downloadLabel = t('chat.transfer.download', { size: '21 KB' });
 
     await app.pressButton(t('chat.voice.play'));
-    await app.waitForText('0:03 / 0:12');
+    await app.waitForText(/(?!0:0[0-2])0:\d\d \/ 0:12/);
     await captureScreen(app, 'chat-incomingMedia');
-    // A route handler that never continues leaves each transfer running.
-    await app.page.route(MEDIA_URL, () => {});
+    await app.stallRequests(MEDIA_URL);
     await app.pressButton(downloadLabel);
     await attachFixture(app, 'libraryPhoto', 'tracing.jpg');
     await app.enterText(t('chat.composer.caption'), 'Compare it with this.');
@@ -102,6 +105,9 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.pressButton(t('chat.retry'));
     await app.waitForText(t('errors.uploadFailed'));
     await captureScreen(app, 'chat-failed');
+    await app.pressButton(t('common.delete'));
+    await captureScreen(app, 'chat-deleteUnsent');
+    await app.dismissSheet();
 
     await app.page.unroute(MEDIA_URL);
     await app.pressButton(t('chat.retry'));
@@ -114,6 +120,25 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await captureScreen(app, 'chat-microphoneDenied');
     await app.dismissSheet();
     await captureScreen(app, 'chat-microphoneOff');
+  });
+
+  it('captures a large clip', async () => {
+    const { app, t } = await openThread(variant);
+    const buffer = Buffer.concat([
+      await readFile(getFixturePath('clip.mp4')),
+      Buffer.alloc(LARGE_CLIP_BYTES),
+    ]);
+
+    await app.pressButton(t('chat.composer.attach'));
+    await app.chooseFile(t('chat.composer.options.libraryClip'), {
+      name: 'clip.mp4',
+      mimeType: 'video/mp4',
+      buffer,
+    });
+    await app.findControl('button', t('chat.composer.removeAttachment')).waitFor();
+    await captureScreen(app, 'chat-clipDraft');
+    await app.page.getByRole('button', { name: t('chat.send'), exact: true }).click();
+    await captureScreen(app, 'chat-largeClip');
   });
 
   it('captures saved replies', async () => {

@@ -1,7 +1,13 @@
 import { it } from 'vitest';
 import { runAction } from '../../../dev/simulator/client';
 import { openApp } from '../support/appPage';
-import { captureScreen, EXTREME_VARIANT, STANDARD_VARIANTS } from '../support/capture';
+import {
+  captureScreen,
+  captureSubmitStates,
+  COMMIT_URL,
+  EXTREME_VARIANT,
+  STANDARD_VARIANTS,
+} from '../support/capture';
 
 it.each([...STANDARD_VARIANTS, EXTREME_VARIANT])(
   'captures the notification preferences in $themeName $locale',
@@ -35,10 +41,7 @@ it.each([...STANDARD_VARIANTS, EXTREME_VARIANT])(
     await app.findText(t('notifications.sound.detail')).scrollIntoViewIfNeeded();
     await captureState('scrolled');
 
-    await page.route(/documents:commit/, (route) => route.abort());
-    await findSwitch('contactFallback').click();
-    await app.findText(t('errors.unreachable')).scrollIntoViewIfNeeded();
-    await captureState('saveFailed');
+    await captureSubmitStates(app, 'notifications', COMMIT_URL, () => findSwitch('contactFallback').click());
 
     await app.setOnline(false);
     await app.findText(t('notifications.permissions.granted.title')).scrollIntoViewIfNeeded();

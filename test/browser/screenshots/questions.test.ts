@@ -1,7 +1,14 @@
 import { describe, it } from 'vitest';
 import { runAction } from '../../../dev/simulator/client';
 import { openApp } from '../support/appPage';
-import { captureScreen, EXTREME_VARIANT, LONGEST_NAME, STANDARD_VARIANTS } from '../support/capture';
+import {
+  captureScreen,
+  captureSubmitStates,
+  captureWithText,
+  EXTREME_VARIANT,
+  LONGEST_NAME,
+  STANDARD_VARIANTS,
+} from '../support/capture';
 
 describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
   it('captures the inbox without questions', async () => {
@@ -16,12 +23,8 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.waitForText(t('verification.salesStopped'));
     await app.pressTab(t('inbox.conversations.title'));
     await captureScreen(app, 'inbox-notApproved');
-    // A route handler that never continues leaves each Firestore request unanswered.
-    await app.page.route(/firestore/i, () => {});
     await app.pressButton(t('inbox.history.title'));
-    await captureScreen(app, 'history-loading');
-    await app.setOnline(false);
-    await captureScreen(app, 'history-error');
+    await captureWithText(app, t('inbox.history.emptyTitle'), 'history-empty');
   });
 
   it('captures the inbox and the thread states', async () => {
@@ -51,6 +54,9 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await captureScreen(app, 'thread-active');
     await app.pressButton(t('threads.close.action'));
     await captureScreen(app, 'thread-close');
+    await captureSubmitStates(app, 'thread', /closeThread/, () =>
+      app.pressButton(t('threads.close.confirm')),
+    );
     await app.pressButton(t('threads.close.confirm'));
     await app.waitForText(t('threads.outcomes.answered.title'));
     await captureScreen(app, 'thread-answered');

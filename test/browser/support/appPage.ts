@@ -49,6 +49,11 @@ export async function openApp(variantOverrides = {}, browserArguments = []) {
   const pressButton = (name) => findControl('button', name).click();
   const enterText = (name, text) => page.getByRole('textbox', { name, exact: true }).last().fill(text);
 
+  async function chooseFile(buttonName, file) {
+    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(buttonName)]);
+    await fileChooser.setFiles(file);
+  }
+
   return {
     page,
     t,
@@ -57,16 +62,15 @@ export async function openApp(variantOverrides = {}, browserArguments = []) {
     findText,
     pressButton,
     enterText,
+    chooseFile,
     pressTab: (name) => findControl('tab', name).click(),
     waitForText: (text) => findText(text).waitFor(),
     goBack: () => page.getByRole('button', { name: t('common.back'), exact: true }).click(),
     dismissSheet: () => pressButton(t('common.dismiss')),
     setOnline: (isOnline) => page.context().setOffline(!isOnline),
-
-    async chooseFixture(buttonName, fileName) {
-      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(buttonName)]);
-      await fileChooser.setFiles(getFixturePath(fileName));
-    },
+    // A route handler that never continues leaves each request unanswered.
+    stallRequests: (url) => page.route(url, () => {}),
+    chooseFixture: (buttonName, fileName) => chooseFile(buttonName, getFixturePath(fileName)),
 
     async signIn(contact) {
       await enterText(t('auth.phone.label'), contact);

@@ -4,7 +4,7 @@ export const FAKE_MICROPHONE_ARGUMENTS = [
   '--use-fake-ui-for-media-stream',
 ];
 
-const RECORDING_DURATION_MS = 3_000;
+const AT_LEAST_THREE_SECONDS = /^(?!0:0[0-2])\d:\d\d$/;
 const LONG_PRESS_MS = 900;
 
 export async function attachFixture(app, optionName, fileName) {
@@ -15,13 +15,16 @@ export async function attachFixture(app, optionName, fileName) {
 
 export async function startVoiceNote(app) {
   await app.pressButton(app.t('chat.voice.record'));
-  await app.findControl('button', app.t('chat.voice.stop')).waitFor();
-  await app.page.waitForTimeout(RECORDING_DURATION_MS);
+  const recordingBar = app.findControl('button', app.t('chat.voice.stop')).locator('..');
+  await recordingBar.getByText(AT_LEAST_THREE_SECONDS).waitFor();
 }
 
 export async function sendDraft(app) {
   await app.page.getByRole('button', { name: app.t('chat.send'), exact: true }).click();
   await app.findControl('button', app.t('chat.voice.record')).waitFor();
 }
+
+export const findTicks = (app, status) =>
+  app.page.getByRole('img', { name: app.t(`chat.delivery.${status}`), exact: true });
 
 export const pressAndHold = (app, text) => app.findText(text).click({ delay: LONG_PRESS_MS });
