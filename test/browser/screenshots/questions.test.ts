@@ -30,11 +30,13 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
   it('captures the inbox and the thread states', async () => {
     const { contact, expertId } = await runAction('createExpert', {});
     await runAction('seedQuestionHistory', { expertId });
+    await runAction('bookCall', { expertId, studentId: 'sample-rehema', startsInMinutes: 18 });
     const app = await openApp(variant);
     const { t } = app;
     await app.signIn(contact);
 
     await app.waitForText('Daudi Swai');
+    await app.waitForText('Rehema Said');
     await captureScreen(app, 'inbox-paid');
     await app.pressButton('Zawadi Hamisi');
     await app.waitForText('two hospitals');
@@ -43,7 +45,7 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await app.findControl('radio', t('threads.decline.reasons.outsideField')).click();
     await captureScreen(app, 'thread-decline');
     await app.pressButton(t('threads.decline.confirm'));
-    await app.waitForText(t('threads.states.refunded'));
+    await app.waitForText(new RegExp(`^${t('threads.states.refunded')}$`));
     await captureScreen(app, 'thread-refunded');
     await app.goBack();
 

@@ -17,18 +17,19 @@ it.each(STANDARD_VARIANTS)('captures the settings in $themeName $locale', async 
   const { contact } = await runAction('createExpert', { disciplines: ['medicine', 'research'] });
   const app = await openApp(variant);
   const { t } = app;
+  const togglePause = () => app.findControl('switch', t('settings.pause')).click();
   await app.signIn(contact);
 
   await app.pressButton(t('inbox.bookingStatuses.open.label'));
   await captureScreen(app, 'inbox-bookingStatus');
-  await app.findControl('switch', t('settings.pause')).click();
+  await togglePause();
   await captureWithText(app, t('inbox.bookingStatuses.paused.body'), 'inbox-paused');
   await app.dismissSheet();
   await app.pressTab(t('settings.title'));
+  await captureSubmitStates(app, 'settings', COMMIT_URL, togglePause);
+  await togglePause();
+  await app.page.getByRole('switch', { checked: false, disabled: false }).waitFor();
   await captureScreen(app, 'settings-default');
-  await captureSubmitStates(app, 'settings', COMMIT_URL, () =>
-    app.findControl('switch', t('settings.pause')).click(),
-  );
   await app.pressButton('Dr. Amina Mwakyusa');
   await app.waitForText('Master of Science');
   await captureScreen(app, 'profilePreview-verified');

@@ -21,6 +21,12 @@ export const ThreadCard = memo(function ThreadCard({ thread, call }: { thread: T
   const { formatListTime } = useDateFormatter();
   const { expertUnreadCount, refundReason } = thread;
   const priceTzs = call?.grossTzs ?? thread.priceTzs;
+  const hasPill = thread.kind !== 'question' || thread.state !== 'active';
+  const timeLabel = (
+    <ThemedText variant="caption" color="textSecondary" style={styles.time}>
+      {formatListTime(thread.lastMessageAt)}
+    </ThemedText>
+  );
 
   return (
     <Touchable onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
@@ -47,13 +53,14 @@ export const ThreadCard = memo(function ThreadCard({ thread, call }: { thread: T
               count={expertUnreadCount}
               label={t('inbox.unreadCount', { count: expertUnreadCount })}
             />
+            {!hasPill && timeLabel}
           </View>
-          <View style={[styles.line, styles.wrappingLine]}>
-            {thread.kind === 'question' ? <ThreadStatusPill thread={thread} /> : <CallPill call={call} />}
-            <ThemedText variant="caption" color="textSecondary" style={styles.time}>
-              {formatListTime(thread.lastMessageAt)}
-            </ThemedText>
-          </View>
+          {hasPill && (
+            <View style={[styles.line, styles.wrappingLine]}>
+              {thread.kind === 'question' ? <ThreadStatusPill thread={thread} /> : <CallPill call={call} />}
+              {timeLabel}
+            </View>
+          )}
         </View>
       </SurfaceCard>
     </Touchable>
@@ -65,7 +72,7 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrappingLine: { flexWrap: 'wrap', rowGap: 0 },
-  name: { flex: 1, minWidth: '35%', fontSize: 16 },
+  name: { flex: 1, minWidth: '52%', fontSize: 16 },
   refundedAmount: { textDecorationLine: 'line-through' },
   time: { marginLeft: 'auto' },
 });
