@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { runAction } from '../../../dev/simulator/client';
 import { launchInLiveCall } from '../support/calls';
-import { launchAsExpert } from '../support/device';
+import { createDevice, launchAsExpert } from '../support/device';
 import { enterText, pressButton, pressControl, pressTab } from '../support/interactions';
 
 const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
@@ -10,10 +10,15 @@ const listAnnouncements = () => announce.mock.calls.map(([text]) => text);
 const waitForAnnouncement = (text) => waitFor(() => expect(listAnnouncements()).toContainEqual(text));
 
 async function launchInWallet() {
-  const launch = await launchAsExpert();
+  const expert = await runAction('createExpert', {});
+  await runAction('seedBulkPayments', { ...expert, rowCount: 1, dayCount: 1, basePriceTzs: 10_000 });
+  await runAction('savePayoutMethod', expert);
+
+  const device = await createDevice();
+  await device.launchApp(await runAction('createExpertToken', expert));
   await pressTab('Wallet');
-  await screen.findByText('TSh 0');
-  return launch;
+  await screen.findByText('TSh 8,500');
+  return { device };
 }
 
 beforeEach(() => announce.mockClear());
@@ -65,9 +70,7 @@ describe('VoiceOver', () => {
   });
 
   it('announces the result of a withdrawal', async () => {
-    const { expertId } = await launchInWallet();
-    await runAction('topUpWallet', { expertId });
-    await runAction('savePayoutMethod', { expertId });
+    await launchInWallet();
     await pressButton('Withdraw');
     await enterText('Amount', '5000');
     await pressButton('Review withdrawal');
@@ -78,9 +81,8 @@ describe('VoiceOver', () => {
   });
 
   it('announces a copied reference', async () => {
-    const { expertId } = await launchInWallet();
-    await runAction('topUpWallet', { expertId });
-    await pressButton('+20,000');
+    await launchInWallet();
+    await pressButton('+8,500');
 
     await pressButton('Copy reference');
 
@@ -88,8 +90,7 @@ describe('VoiceOver', () => {
   });
 
   it('announces the day that an arrow of the chart selects', async () => {
-    const { expertId } = await launchInWallet();
-    await runAction('seedBulkPayments', { expertId, rowCount: 1, dayCount: 1 });
+    await launchInWallet();
     await pressTab('Earnings');
 
     await pressButton('Earlier');

@@ -28,7 +28,7 @@ beforeAll(async () => {
 afterAll(() => firestoreRelay.stopListening());
 
 /** The emulator runs requests in order, so each answer follows one more generation of triggers. */
-async function waitForTriggers() {
+export async function waitForTriggers() {
   for (let index = 0; index < 3; index++) await (await fetch(getFunctionUrl('handlePaymentEvent'))).text();
 }
 const appStateListeners = new Set();

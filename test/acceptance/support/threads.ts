@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { runAction } from '../../../dev/simulator/client';
-import { launchAsExpert } from './device';
+import { launchAsExpert, waitForTriggers } from './device';
 import { openThread, pressButton } from './interactions';
 
 export const QUESTION = 'What is a p-value?';
@@ -19,6 +19,8 @@ export async function launchInThread() {
   const launch = await launchWithQuestion();
   await openThread();
   await waitForMessages(launch.threadId, [{ readAt: expect.any(String) }]);
+  // On the emulator, a listener on a missing document can miss a creation that coincides with another commit.
+  await waitForTriggers();
   return launch;
 }
 
