@@ -118,6 +118,18 @@ describe('Payout methods', () => {
     expect(await runAction('listDocuments', { path: 'payoutMethods', expertId })).toEqual([]);
   });
 
+  it('removes an account whose name is left unconfirmed with Back', async () => {
+    await openForm();
+    await enterText('Phone number', '0684 123 456');
+    await pressButton('Check the name');
+    await screen.findByText('Is this the right person?');
+
+    await pressButton('Back');
+
+    expect(await screen.findByDisplayValue('0684 123 456')).toBeVisible();
+    expect(await runAction('listDocuments', { path: 'payoutMethods', expertId })).toEqual([]);
+  });
+
   it('labels a saved method', async () => {
     await runAction('savePayoutMethod', { expertId });
     await launchAtTab('Wallet');

@@ -1,4 +1,6 @@
 import type { SavePayoutMethodResponse } from '@gwiji/domain';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePayoutMethodActions } from '../../hooks/wallet/usePayoutMethods';
@@ -20,6 +22,20 @@ interface HolderConfirmationProps {
 export function HolderConfirmation({ method, onConfirm, onRejected }: HolderConfirmationProps) {
   const { t } = useTranslation();
   const { deleting } = usePayoutMethodActions(method.payoutMethodId, onRejected);
+  const navigation = useNavigation();
+  const isConfirmedRef = useRef(false);
+
+  // Back rejects the holder. After a failed deletion it leaves the screen, which would otherwise trap an offline expert.
+  usePreventRemove(true, ({ data }) => {
+    if (isConfirmedRef.current || deleting.error) navigation.dispatch(data.action);
+    else void deleting.runAction();
+  });
+
+  function confirmHolder(): void {
+    isConfirmedRef.current = true;
+    onConfirm();
+  }
+
   return (
     <ScrollContent
       footer={
@@ -28,7 +44,7 @@ export function HolderConfirmation({ method, onConfirm, onRejected }: HolderConf
           <ThemedButton
             label={t('wallet.methods.confirm')}
             isDisabled={deleting.isRunning}
-            onPress={onConfirm}
+            onPress={confirmHolder}
           />
           <ThemedButton
             variant="secondary"
