@@ -7,7 +7,7 @@ import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { ErrorMessage } from '../common/ErrorMessage';
 
-export function FailedMessageActions({ entry }: { entry: OutboxEntry }) {
+export function FailedMessageActions({ entry, canRetry }: { entry: OutboxEntry; canRetry: boolean }) {
   const { t } = useTranslation();
   const { retry, deletion } = useFailedMessageActions(entry);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -21,7 +21,7 @@ export function FailedMessageActions({ entry }: { entry: OutboxEntry }) {
           label={t('common.delete')}
           onPress={() => setIsConfirmingDeletion(true)}
         />
-        <ChoiceChip icon="refresh" label={t('chat.retry')} onPress={retry.runAction} />
+        {canRetry && <ChoiceChip icon="refresh" label={t('chat.retry')} onPress={retry.runAction} />}
       </ChipGroup>
       {isConfirmingDeletion && (
         <ConfirmationSheet

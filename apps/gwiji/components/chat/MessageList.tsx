@@ -50,7 +50,7 @@ export const MessageList = memo(function MessageList(
           <StateMessage
             icon="message-text-outline"
             title={t('chat.noMessages')}
-            body={t('chat.noMessagesHint')}
+            body={t(props.isReadOnly ? 'chat.endedWithoutMessages' : 'chat.noMessagesHint')}
           />
         ) : (
           <LoadPlaceholder loadState={messages} />

@@ -2,6 +2,7 @@ import type { MessagePreview, MessageType } from '@gwiji/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../constants/theme';
 import { useSession } from '../../hooks/app/useSession';
 import { getFirstName } from '../../lib/chat/names';
 import { formatMediaDuration } from '../../lib/media/formatting';
@@ -24,22 +25,31 @@ function describePreview({ type, text, durationSec, isDeleted }: MessagePreview,
   return durationSec ? `${typeName} · ${formatMediaDuration(durationSec)}` : typeName;
 }
 
+interface PreviewLineProps {
+  preview: MessagePreview;
+  /** The sender or the state, before the text. */
+  prefix?: string;
+  /** Replaces the icon of the message type. */
+  stateIcon?: IconName;
+  color?: ColorName;
+}
+
 /** A message on one line, after the icon of its type. */
-export function PreviewLine({ preview, senderLabel }: { preview: MessagePreview; senderLabel?: string }) {
+export function PreviewLine({ preview, prefix, stateIcon, color = 'textSecondary' }: PreviewLineProps) {
   const { t } = useTranslation();
-  const icon = preview.isDeleted ? 'cancel' : TYPE_ICONS[preview.type];
+  const icon = stateIcon ?? (preview.isDeleted ? 'cancel' : TYPE_ICONS[preview.type]);
   const description = describePreview(preview, t);
   return (
     <View style={styles.line}>
-      {icon && <ThemedIcon name={icon} size={16} />}
-      <ThemedText variant="detail" color="textSecondary" numberOfLines={1} style={styles.text}>
-        {senderLabel ? `${senderLabel}: ${description}` : description}
+      {icon && <ThemedIcon name={icon} size={16} color={color} />}
+      <ThemedText variant="detail" color={color} numberOfLines={1} style={styles.text}>
+        {prefix ? `${prefix}: ${description}` : description}
       </ThemedText>
     </View>
   );
 }
 
-/** The newest message of a chat on one line of a list row. */
+/** A stored message on one line, after its sender. */
 export function MessagePreviewText({ preview }: { preview: MessagePreview | null }) {
   const { t } = useTranslation();
   const { expertId } = useSession();
@@ -48,7 +58,7 @@ export function MessagePreviewText({ preview }: { preview: MessagePreview | null
     <View style={styles.container}>
       <PreviewLine
         preview={preview ?? { senderId: '', type: 'text', text: t('chat.noMessages') }}
-        senderLabel={preview?.senderId === expertId ? t('chat.you') : memberName}
+        prefix={preview?.senderId === expertId ? t('chat.you') : memberName}
       />
     </View>
   );

@@ -57,7 +57,9 @@ export const MessageRow = memo(function MessageRow({ row, onSelectRow, ...bubble
           onLongPress={selectRow}
         />
       </View>
-      {outboxEntry?.errorCode && <FailedMessageActions entry={outboxEntry} />}
+      {outboxEntry?.errorCode && (
+        <FailedMessageActions entry={outboxEntry} canRetry={!bubbleProps.isReadOnly} />
+      )}
     </View>
   );
 }, arePropsEqual);

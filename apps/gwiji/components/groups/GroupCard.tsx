@@ -1,4 +1,4 @@
-import { formatTzs, getMonthlyNetTzs, type Group } from '@gwiji/domain';
+import { formatTzs, getGroupPath, getMonthlyNetTzs, type Group } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GAP, RADIUS } from '../../constants/theme';
 import { useExpert } from '../../hooks/app/useSession';
 import { createThemedStyles } from '../../hooks/common/useTheme';
-import { MessagePreviewText } from '../chat/MessagePreviewText';
+import { ChatPreviewText } from '../chat/ChatPreviewText';
 import { CountBadge } from '../common/CountBadge';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -64,7 +64,7 @@ export const GroupCard = memo(function GroupCard({ group }: { group: Group }) {
               {group.name}
             </ThemedText>
             <View style={styles.line}>
-              <MessagePreviewText preview={group.lastMessage} />
+              <ChatPreviewText chatPath={getGroupPath(group.id)} lastMessage={group.lastMessage} />
             </View>
           </View>
           {group.isMuted && <ThemedIcon name="bell-off-outline" size={18} label={t('groups.card.muted')} />}

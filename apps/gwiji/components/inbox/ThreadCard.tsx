@@ -1,11 +1,11 @@
-import { formatTzs, type Call, type Thread } from '@gwiji/domain';
+import { formatTzs, getThreadPath, type Call, type Thread } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/theme';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
-import { MessagePreviewText } from '../chat/MessagePreviewText';
+import { ChatPreviewText } from '../chat/ChatPreviewText';
 import { CountBadge } from '../common/CountBadge';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { ThemedText } from '../common/ThemedText';
@@ -48,7 +48,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, call }: { thread: T
             )}
           </View>
           <View style={styles.line}>
-            <MessagePreviewText preview={thread.lastMessage} />
+            <ChatPreviewText chatPath={getThreadPath(thread.id)} lastMessage={thread.lastMessage} />
             <CountBadge
               count={expertUnreadCount}
               label={t('inbox.unreadCount', { count: expertUnreadCount })}

@@ -1,11 +1,11 @@
 import { LARGE_CLIP_BYTES, MAX_MESSAGE_LENGTH, type ChatPath } from '@gwiji/domain';
-import { useStore } from 'zustand';
-import { EMPTY_DRAFT, type ChatDraft } from '../../lib/chat/chatDrafts';
+import { hasDraftContent, type ChatDraft } from '../../lib/chat/chatDrafts';
 import { removeAttachment, sendDraft } from '../../lib/chat/draftActions';
 import { playHapticFeedback } from '../../lib/haptics';
 import { useSession } from '../app/useSession';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { usePermissionPrompt } from '../common/usePermissionPrompt';
+import { useChatDraft } from './useChatDraft';
 import { useMediaPicker, type PickerName } from './useMediaPicker';
 import { useTypingReport } from './useTypingReport';
 import { useVoiceRecorder } from './useVoiceRecorder';
@@ -14,7 +14,7 @@ export type ComposerState = ReturnType<typeof useComposer>;
 
 export function useComposer(chatPath: ChatPath) {
   const session = useSession();
-  const draft = useStore(session.chatDrafts.store, (drafts) => drafts[chatPath] ?? EMPTY_DRAFT);
+  const draft = useChatDraft(chatPath);
   // Picking, recording and sending all change the draft, so they run one at a time.
   const { runAction, error, clearError } = useAsyncAction((operation: () => Promise<void>) => operation());
   const permissionPrompt = usePermissionPrompt();
@@ -37,7 +37,7 @@ export function useComposer(chatPath: ChatPath) {
     isPicking,
     isPickerDenied,
     isTooLong,
-    hasContent: text.trim() !== '' || attachment !== null || recording !== null,
+    hasContent: hasDraftContent(draft) || recording !== null,
     isLargeClip: attachment?.type === 'clip' && attachment.details.sizeBytes > LARGE_CLIP_BYTES,
     error: isTooLong ? ('messageTooLong' as const) : error,
     updateDraft,

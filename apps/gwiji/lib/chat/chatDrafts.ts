@@ -1,4 +1,4 @@
-import type { ChatPath, QuotedMessage } from '@gwiji/domain';
+import type { ChatPath, MessageContent, QuotedMessage } from '@gwiji/domain';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { JsonTable } from '../cache/jsonTable';
@@ -13,6 +13,16 @@ export interface ChatDraft {
 }
 
 export const EMPTY_DRAFT: ChatDraft = { text: '', replyTo: null, attachment: null, isAnnouncement: false };
+
+export function hasDraftContent({ text, attachment }: ChatDraft): boolean {
+  return text.trim() !== '' || attachment !== null;
+}
+
+/** The body is not validated. */
+export function getDraftContent({ text, replyTo, attachment, isAnnouncement }: ChatDraft): MessageContent {
+  const type = attachment?.type ?? (isAnnouncement ? 'announcement' : 'text');
+  return { ...attachment?.details, type, body: text, ...(replyTo && { replyTo }) };
+}
 
 /** The unsent composer content of every chat. */
 export class ChatDrafts {

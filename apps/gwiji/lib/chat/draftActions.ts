@@ -1,25 +1,13 @@
-import {
-  captionSchema,
-  messageBodySchema,
-  parseOrThrow,
-  type ChatPath,
-  type MessageContent,
-} from '@gwiji/domain';
+import { captionSchema, messageBodySchema, parseOrThrow, type ChatPath } from '@gwiji/domain';
 import type { PickedMedia } from '../media/attachments';
 import type { Session } from '../session';
-import { EMPTY_DRAFT, type ChatDraft } from './chatDrafts';
-
-function buildContent({ text, replyTo, attachment, isAnnouncement }: ChatDraft): MessageContent {
-  const content: MessageContent = attachment
-    ? { ...attachment.details, type: attachment.type, body: parseOrThrow(captionSchema, text) }
-    : { type: isAnnouncement ? 'announcement' : 'text', body: parseOrThrow(messageBodySchema, text) };
-  return replyTo ? { ...content, replyTo } : content;
-}
+import { EMPTY_DRAFT, getDraftContent } from './chatDrafts';
 
 /** Queues the draft and clears it. The draft stays whole when it is invalid or cannot be stored. */
 export async function sendDraft({ chatDrafts, outbox }: Session, chatPath: ChatPath): Promise<void> {
   const draft = chatDrafts.getDraft(chatPath);
-  await outbox.addMessage(chatPath, buildContent(draft), draft.attachment?.filePath ?? null);
+  const body = parseOrThrow(draft.attachment ? captionSchema : messageBodySchema, draft.text);
+  await outbox.addMessage(chatPath, { ...getDraftContent(draft), body }, draft.attachment?.filePath ?? null);
 
   // Characters typed during the write belong to the next message.
   const { text } = chatDrafts.getDraft(chatPath);
@@ -27,6 +15,18 @@ export async function sendDraft({ chatDrafts, outbox }: Session, chatPath: ChatP
     ...EMPTY_DRAFT,
     text: text.startsWith(draft.text) ? text.slice(draft.text.length) : text,
   });
+}
+
+/** An ended chat has no composer, so its draft becomes a refused message, which can be read and copied. */
+export async function keepDraftAsRefused({ chatDrafts, outbox }: Session, chatPath: ChatPath): Promise<void> {
+  const draft = chatDrafts.getDraft(chatPath);
+  await outbox.addMessage(
+    chatPath,
+    getDraftContent(draft),
+    draft.attachment?.filePath ?? null,
+    'messageRefused',
+  );
+  chatDrafts.updateDraft(chatPath, EMPTY_DRAFT);
 }
 
 export function removeAttachment({ chatDrafts, attachmentFiles }: Session, chatPath: ChatPath): void {

@@ -68,14 +68,19 @@ export class Outbox {
   }
 
   /** Resolves once the message is on disk; only then may the composer clear it. */
-  async addMessage(chatPath: ChatPath, content: MessageContent, filePath: StoragePath | null): Promise<void> {
+  async addMessage(
+    chatPath: ChatPath,
+    content: MessageContent,
+    filePath: StoragePath | null,
+    errorCode: ErrorCode | null = null,
+  ): Promise<void> {
     await this.entries.addEntry({
       id: randomUUID(),
       chatPath,
       content,
       filePath,
       queuedAt: new Date(),
-      errorCode: null,
+      errorCode,
     });
     this.startPendingTasks();
   }

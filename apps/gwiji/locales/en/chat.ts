@@ -5,7 +5,9 @@ export const chat = {
   retry: 'Retry',
   noMessages: 'No messages yet',
   noMessagesHint: 'Write the first one below.',
+  endedWithoutMessages: 'This chat ended before anyone wrote in it.',
   you: 'You',
+  draft: 'Draft',
   deleted: 'This message was deleted',
   scrollToNewest: 'Go to the newest message',
   types: {

@@ -34,6 +34,8 @@ export const threads = {
   },
   blockers: {
     queuedMessage: 'Wait until your message has been sent.',
+    failedMessage: 'A message was not sent. Retry or delete it first.',
+    draft: 'You have a message that is not sent yet. Send or clear it first.',
     offline: 'Connect to the internet to do this.',
   },
   outcomes: {

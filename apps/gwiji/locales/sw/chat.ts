@@ -6,7 +6,9 @@ export const chat: typeof english = {
   retry: 'Jaribu tena',
   noMessages: 'Bado hakuna ujumbe',
   noMessagesHint: 'Andika wa kwanza hapa chini.',
+  endedWithoutMessages: 'Mazungumzo haya yaliisha kabla mtu yeyote hajaandika.',
   you: 'Wewe',
+  draft: 'Rasimu',
   deleted: 'Ujumbe huu umefutwa',
   scrollToNewest: 'Nenda kwenye ujumbe mpya zaidi',
   types: {

@@ -35,6 +35,8 @@ export const threads: typeof english = {
   },
   blockers: {
     queuedMessage: 'Subiri hadi ujumbe wako utumwe.',
+    failedMessage: 'Kuna ujumbe ulioshindwa kutumwa. Utume tena au uufute kwanza.',
+    draft: 'Una ujumbe ambao bado hujautuma. Utume au uufute kwanza.',
     offline: 'Unganisha mtandao ili kufanya hivi.',
   },
   outcomes: {
