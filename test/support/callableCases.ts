@@ -178,6 +178,7 @@ export const CALLABLE_CASES = {
     category: 'spam',
     details: '',
   })),
+  getServerTime: defineUnownedCase(EXPERT, createUsers, () => ({})),
   getDeletionStatus: defineUnownedCase(EXPERT, createUsers, () => ({})),
   deleteAccount: defineUnownedCase(EXPERT, createUsers, () => ({ expectedForfeitedTzs: 0 })),
 };

@@ -45,9 +45,12 @@ export async function startGrpcRelay(targetPort) {
 
   return {
     port: server.address().port,
-    /** Discards the further requests of each open stream, as a connection does that has died without an error. */
+    /** Discards the further requests and responses of each open stream, as a connection does that has died without an error. */
     stallStreams() {
-      for (const { clientStream } of streamPairs) clientStream.unpipe().resume();
+      for (const { clientStream, upstreamStream } of streamPairs) {
+        clientStream.unpipe().resume();
+        upstreamStream.unpipe().resume();
+      }
     },
     async endStreams() {
       for (const { upstreamStream } of streamPairs.splice(0)) upstreamStream.end();

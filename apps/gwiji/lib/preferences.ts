@@ -13,6 +13,8 @@ export interface Preferences {
   isBalanceHidden: boolean;
   /** The uid that the Auth SDK last reported. */
   lastUserId: string | null;
+  /** The server time minus the device time, as last measured. */
+  clockOffsetMs: number;
 }
 
 export type PreferenceStore = StoreApi<Preferences>;
@@ -23,6 +25,7 @@ export function createPreferenceStore(): PreferenceStore {
     locale: getLocales()[0].languageCode === 'sw' ? 'sw' : 'en',
     isBalanceHidden: false,
     lastUserId: null,
+    clockOffsetMs: 0,
   }));
   store.subscribe((preferences) => {
     AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences)).catch(

@@ -1,12 +1,14 @@
 import { AppState } from 'react-native';
 import type { FirebaseConnection } from '../services/firebaseConnection';
 import { signOutUser } from './api/auth';
+import { callFunction } from './api/callables';
 import { restartFirestoreStreams } from './api/connection';
 import { storeMessage } from './api/messages';
 import { JsonTable, type TableName } from './cache/jsonTable';
 import { QueryCache } from './cache/queryCache';
 import { ChatDrafts } from './chat/chatDrafts';
 import { cacheSentMessage } from './chat/messageCache';
+import { measureClockOffsetMs } from './clockOffset';
 import { logFailure } from './errors';
 import { AttachmentFiles } from './media/attachments';
 import { createDownloadUrlLoader } from './media/downloadUrls';
@@ -65,6 +67,7 @@ export class Session {
   startSync(): () => void {
     this.outbox.startSending().catch(logFailure('Loading the outbox'));
     this.chatDrafts.loadDrafts().catch(logFailure('Loading the chat drafts'));
+    void this.syncClockOffset();
     const unsubscribeConnectivity = this.runtime.connectivity.subscribe(() => this.resumeSync());
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') this.resumeSync();
@@ -100,5 +103,14 @@ export class Session {
     if (!this.runtime.connectivity.getState().isOnline) return;
     restartFirestoreStreams(this.firebase.firestore);
     this.outbox.resumeSending();
+    void this.syncClockOffset();
+  }
+
+  /** After a failure the stored offset stays until the next reconnect or return to the app. */
+  private async syncClockOffset(): Promise<void> {
+    const fetchServerTimeMs = async () =>
+      (await callFunction(this.firebase, 'getServerTime', {})).serverTimeMs;
+    const clockOffsetMs = await measureClockOffsetMs(fetchServerTimeMs).catch(() => null);
+    if (clockOffsetMs !== null) this.runtime.preferences.setState({ clockOffsetMs });
   }
 }

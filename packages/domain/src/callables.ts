@@ -1,11 +1,16 @@
 import type { AccountCallables } from './accounts';
 import type { AuthCallables } from './auth';
 import type { CallCallables } from './calls';
+import type { EmptyRequest } from './common';
 import type { GroupCallables } from './groups';
 import type { MediaCallables } from './media';
 import type { ProfileCallables } from './profiles';
 import type { ThreadCallables } from './threads';
 import type { WalletCallables } from './wallet';
+
+export interface DeadlineCallables {
+  getServerTime: { request: EmptyRequest; response: { serverTimeMs: number } };
+}
 
 /** Request and response types of every callable function, by function name. */
 export type Callables = AuthCallables &
@@ -13,6 +18,7 @@ export type Callables = AuthCallables &
   ProfileCallables &
   AccountCallables &
   CallCallables &
+  DeadlineCallables &
   GroupCallables &
   WalletCallables &
   ThreadCallables;

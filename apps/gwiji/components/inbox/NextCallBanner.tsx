@@ -1,7 +1,7 @@
 import { getSecondsUntil, SECOND_MS, truncateText, type Call } from '@gwiji/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTime } from '../../hooks/common/useCurrentTime';
+import { useServerTime } from '../../hooks/common/useCurrentTime';
 import { useDateFormatter } from '../../hooks/common/useDateFormatter';
 import { formatClockTime } from '../../lib/dates';
 import { TintedBanner } from '../common/TintedBanner';
@@ -13,7 +13,7 @@ export function NextCallBanner({ call: { scheduledAt, studentName, bookedMinutes
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useDateFormatter();
-  const minutes = Math.ceil(getSecondsUntil(scheduledAt, useCurrentTime(15 * SECOND_MS)) / 60);
+  const minutes = Math.ceil(getSecondsUntil(scheduledAt, useServerTime(15 * SECOND_MS)) / 60);
 
   function getTitle(): string {
     if (minutes === 0) return t('calls.upcoming.startsNow');

@@ -1,13 +1,13 @@
 import { getWholeMinutesUntil, SECOND_MS, type Thread } from '@gwiji/domain';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTime } from '../../hooks/common/useCurrentTime';
+import { useServerTime } from '../../hooks/common/useCurrentTime';
 import { TintedPill } from '../common/TintedPill';
 
 const URGENT_HOURS = 6;
 
 export function ReplyDeadlinePill({ deadline }: { deadline: Date }) {
   const { t } = useTranslation();
-  const minutes = getWholeMinutesUntil(deadline, useCurrentTime(30 * SECOND_MS));
+  const minutes = getWholeMinutesUntil(deadline, useServerTime(30 * SECOND_MS));
   const hours = Math.floor(minutes / 60);
   return (
     <TintedPill

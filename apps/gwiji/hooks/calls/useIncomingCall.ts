@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { callFunction } from '../../lib/api/callables';
+import { startStallTimer } from '../../lib/api/connection';
 import { playHapticFeedback } from '../../lib/haptics';
 import { useServices } from '../app/useRuntime';
 import { useAsyncAction } from '../common/useAsyncAction';
@@ -28,6 +29,8 @@ export function useIncomingCall(callId: string, onAccept: () => void) {
 
   const isAnswered = accepting.isRunning || rejecting.isRunning || isAccepted;
   useEffect(() => (isAnswered ? undefined : callMedia.startRinging()), [callMedia, isAnswered]);
+  // The caller unmounts when the listener reports the live call.
+  useEffect(() => (isAccepted ? startStallTimer(firebase.firestore) : undefined), [firebase, isAccepted]);
 
   return { accepting, rejecting, isAnswered, permissionPrompt };
 }

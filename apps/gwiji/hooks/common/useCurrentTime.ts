@@ -1,4 +1,6 @@
-import { useEffect, useState } from 'react';
+import { addMilliseconds } from '@gwiji/domain';
+import { useEffect, useMemo, useState } from 'react';
+import { usePreference } from '../app/useRuntime';
 
 /** Returns the device time and re-renders the caller every `intervalMs`. */
 export function useCurrentTime(intervalMs: number): Date {
@@ -8,4 +10,11 @@ export function useCurrentTime(intervalMs: number): Date {
     return () => clearInterval(timer);
   }, [intervalMs]);
   return now;
+}
+
+/** Like `useCurrentTime`, corrected for a wrong device clock. Use it beside times that the server wrote. */
+export function useServerTime(intervalMs: number): Date {
+  const deviceNow = useCurrentTime(intervalMs);
+  const [clockOffsetMs] = usePreference('clockOffsetMs');
+  return useMemo(() => addMilliseconds(deviceNow, clockOffsetMs), [deviceNow, clockOffsetMs]);
 }

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { acknowledgeNotification, getUnreceivedNotificationsSource } from '../../lib/api/notifications';
+import { estimateServerNow } from '../../lib/clockOffset';
 import { logFailure } from '../../lib/errors';
 import { deliverNotifications } from '../../lib/notifications/delivery';
-import { useServices } from '../app/useRuntime';
+import { usePreference, useServices } from '../app/useRuntime';
 import { useSession } from '../app/useSession';
 import { useIsAppActive } from '../common/useIsAppActive';
 import { useLiveList } from '../common/useLiveList';
@@ -12,6 +13,7 @@ export function useNotificationDelivery(): void {
   const { pushService } = useServices();
   const { firebase, expertId } = useSession();
   const isAppActive = useIsAppActive();
+  const [clockOffsetMs] = usePreference('clockOffsetMs');
   const { items, isLive } = useLiveList(getUnreceivedNotificationsSource(firebase, expertId));
 
   useEffect(() => {
@@ -19,7 +21,8 @@ export function useNotificationDelivery(): void {
     deliverNotifications(items, {
       pushService,
       isAppActive,
+      serverNow: estimateServerNow(clockOffsetMs),
       acknowledgeNotification: (notificationId) => acknowledgeNotification(firebase, notificationId),
     }).catch(logFailure('Delivering notifications'));
-  }, [items, isLive, isAppActive, pushService, firebase]);
+  }, [items, isLive, isAppActive, clockOffsetMs, pushService, firebase]);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getUrgentJoinRequestsSource } from '../../lib/api/memberships';
 import { logFailure } from '../../lib/errors';
 import { planReminders } from '../../lib/notifications/reminders';
-import { useServices } from '../app/useRuntime';
+import { usePreference, useServices } from '../app/useRuntime';
 import { useExpert } from '../app/useSession';
 import { useUpcomingCalls } from '../calls/useCalls';
 import { useLiveList } from '../common/useLiveList';
@@ -15,6 +15,7 @@ export function useReminders(): void {
   const { t } = useTranslation();
   const { firebase, pushService } = useServices();
   const expert = useExpert();
+  const [clockOffsetMs] = usePreference('clockOffsetMs');
   const { items: calls, isLive: areCallsLive } = useUpcomingCalls();
   const { items: questions } = useWaitingThreads();
   const { items: joinRequests } = useLiveList(getUrgentJoinRequestsSource(firebase, expert.id));
@@ -22,10 +23,11 @@ export function useReminders(): void {
   useEffect(() => {
     // Planning from an unknown list would cancel its reminders.
     if (!calls || !questions || !joinRequests) return;
+    const clock = { deviceNow: new Date(), clockOffsetMs };
     pushService
-      .setReminders(planReminders(expert, { calls, questions, joinRequests }, new Date(), t))
+      .setReminders(planReminders(expert, { calls, questions, joinRequests }, clock, t))
       .catch(logFailure('Scheduling reminders'));
-  }, [pushService, expert, calls, questions, joinRequests, t]);
+  }, [pushService, expert, calls, questions, joinRequests, clockOffsetMs, t]);
 
   useEffect(() => {
     if (!calls || !areCallsLive) return;

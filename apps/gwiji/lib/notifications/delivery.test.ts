@@ -16,6 +16,7 @@ async function runDelivery(notifications, { isAppActive = true, permission = 'gr
   const acknowledgedIds = [];
   await deliverNotifications(notifications, {
     isAppActive,
+    serverNow: new Date('2027-01-04'),
     pushService: { getPermission: async () => permission, showMessage: async ({ id }) => shownIds.push(id) },
     acknowledgeNotification: async (id) => acknowledgedIds.push(id),
   });

@@ -5,13 +5,14 @@ import { logFailure } from '../errors';
 interface DeliveryOptions {
   pushService: Pick<PushService, 'showMessage' | 'getPermission'>;
   isAppActive: boolean;
+  serverNow: Date;
   acknowledgeNotification(notificationId: string): Promise<void>;
 }
 
 /** Displays and acknowledges `notifications`, which are ordered oldest first. */
 export async function deliverNotifications(
   notifications: ExpertNotification[],
-  { pushService, isAppActive, acknowledgeNotification }: DeliveryOptions,
+  { pushService, isAppActive, serverNow, acknowledgeNotification }: DeliveryOptions,
 ): Promise<void> {
   // An acknowledgement stops the SMS, so it waits until the expert can see the app or the notification.
   if (!isAppActive && (await pushService.getPermission()) !== 'granted') return;
@@ -20,7 +21,7 @@ export async function deliverNotifications(
     notifications.map((notification) => [getNotificationTag(notification), notification]),
   );
   for (const notification of newestByTag.values()) {
-    if (notification.expiresAt > new Date())
+    if (notification.expiresAt > serverNow)
       await pushService.showMessage(pushMessageSchema.parse(notification), notification.pushedToken);
   }
   for (const { id } of notifications)

@@ -8,17 +8,26 @@ const CALL = { id: 'call', state: 'scheduled', studentName: 'Neema', scheduledAt
 const QUESTION = { id: 'thread', studentName: 'Neema', replyDeadlineAt: toInstant('21:00') };
 const JOIN_REQUEST = { groupId: 'group', studentName: 'Neema', responseDeadlineAt: toInstant('22:00') };
 
-function planWork(work, { locale = 'en', now = toInstant('06:00'), disabledNotifications = [] } = {}) {
+function planWork(
+  work,
+  { locale = 'en', now = toInstant('06:00'), clockOffsetMs = 0, disabledNotifications = [] } = {},
+) {
   const { t } = createI18n(createStore(() => ({ locale })));
   return planReminders(
     { id: 'expert', disabledNotifications },
     { calls: [], questions: [], joinRequests: [], ...work },
-    now,
+    { deviceNow: now, clockOffsetMs },
     t,
   );
 }
 
 describe('planReminders', () => {
+  it('schedules three hours later on a device whose clock is three hours fast', () => {
+    const reminders = planWork({ calls: [CALL] }, { now: toInstant('20:00'), clockOffsetMs: -10_800_000 });
+
+    expect(reminders.map(({ dueAt }) => dueAt)).toEqual([toInstant('21:00'), toInstant('21:55')]);
+  });
+
   it.each([
     ['Video call at 19:00', '18:00', '18:55', { calls: [CALL] }],
     ['Reply before 21:00', '09:00', '19:00', { questions: [QUESTION] }],

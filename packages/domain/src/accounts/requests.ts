@@ -1,12 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema, requestIdSchema } from '../common';
+import { createTextSchema, requestIdSchema, type EmptyRequest } from '../common';
 import type { DeletionStatus } from './deletion';
 import { reportContentSchema, reportSubjectSchema } from './reports';
 
 export const MAX_PARTNER_ID_LENGTH = 80;
-
-export const emptyRequestSchema = z.object({});
-type EmptyRequest = z.output<typeof emptyRequestSchema>;
 
 export const linkPartnerRequestSchema = z.object({
   partnerId: createTextSchema(MAX_PARTNER_ID_LENGTH, {

@@ -28,3 +28,6 @@ export function createTextSchema(maxLength: number, errorCodes: { empty: ErrorCo
     .refine((text) => text.length <= maxLength, errorCodes.tooLong)
     .refine((text) => normalizeInput(text) !== '', errorCodes.empty);
 }
+
+export const emptyRequestSchema = z.object({});
+export type EmptyRequest = z.output<typeof emptyRequestSchema>;
