@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { runAction } from '../../dev/simulator/client';
+import { stallTransfer } from '../fakes/fileTransfer';
 import { deniedPermissions } from '../jest/mediaModules';
 import { launchAsExpert } from './support/device';
 import { enterText, pressButton, pressControl, pressTab } from './support/interactions';
@@ -101,6 +102,18 @@ describe('profile editor', () => {
     expect(await screen.findByText(UPLOADED_TEXT)).toBeVisible();
   });
 
+  it('asks before Back cancels an upload', async () => {
+    const { device } = await launchAsExpert({ status: 'draft' });
+    const upload = jest.spyOn(device.services.fileTransfer, 'uploadFile').mockImplementation(stallTransfer);
+    await completeAboutStep();
+    await pickFile('Certificate', 'Choose a PDF');
+    await waitFor(() => expect(upload).toHaveBeenCalled());
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeVisible();
+  });
+
   it('links to the system settings when the camera is denied', async () => {
     await launchAsExpert({ status: 'draft' });
     deniedPermissions.add('camera');
@@ -181,6 +194,51 @@ describe('editing a verified profile', () => {
         photoUrl: expect.stringContaining(`profilePhotos/${expertId}/`),
       }),
     );
+  });
+
+  it('stays on Settings when a save finishes after the editor was left', async () => {
+    const { localDatabase } = (await launchIntoEditor()).device.services;
+    const executeStatement = localDatabase.executeStatement.bind(localDatabase);
+    let finishSave;
+    jest
+      .spyOn(localDatabase, 'executeStatement')
+      .mockImplementation((sql, parameters) =>
+        sql.startsWith('DELETE FROM drafts')
+          ? new Promise((resolve) => (finishSave = resolve))
+          : executeStatement(sql, parameters),
+      );
+    await enterText('Short bio', 'I now teach biostatistics.');
+    await pressButton('Save changes');
+    await waitFor(() => expect(finishSave).toBeDefined());
+    await pressButton('Back');
+    await screen.findByText('This is what students see.');
+    await pressButton('Back');
+
+    await act(async () => finishSave([]));
+
+    expect(screen.getByRole('tab', { name: 'Inbox' })).toBeVisible();
+  });
+
+  it('drops a drafted rate after another one was saved in Settings', async () => {
+    await launchIntoEditor();
+    await pressButton('Continue');
+    await screen.findByText('Your credentials');
+    await pressButton('Continue');
+    await enterText('Paid question', '2,000');
+    for (const title of ['Your credentials', 'Short bio', 'This is what students see.', 'Sign out']) {
+      await pressButton('Back');
+      await screen.findByText(title);
+    }
+    await pressButton(/^Paid question/);
+    await enterText('Paid question', '9,000');
+    await pressButton('Save');
+    await screen.findByText('TSh 9,000');
+
+    await pressButton('Dr. Amina Mwakyusa');
+    await pressButton('Edit profile');
+    await screen.findByLabelText('Short bio');
+
+    expect(screen.queryByText('Undo my changes')).toBeNull();
   });
 
   it('cannot save a new name without a review', async () => {

@@ -10,10 +10,12 @@ import { useBackButton } from '../../hooks/common/useBackButton';
 import { UploadCountContext } from '../../hooks/profile/useFileUpload';
 import type { ProfileEditorInput } from '../../hooks/profile/useProfileDraft';
 import { useProfileEditor } from '../../hooks/profile/useProfileEditor';
+import { DiscardSheet } from '../common/DiscardSheet';
 import { contentStyles, ScrollContent } from '../common/ScrollContent';
 import { ThemedText } from '../common/ThemedText';
 import { TintedBanner } from '../common/TintedBanner';
 import { BackBar } from '../common/TitleBar';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { AccountMenu } from '../settings/AccountMenu';
 import { AboutStep } from './AboutStep';
 import { AvailabilityStep } from './AvailabilityStep';
@@ -36,11 +38,21 @@ export function ProfileEditor({ input }: { input: ProfileEditorInput }) {
   const { stepName, stepIndex, stepCount, needsReview } = editor;
   const [uploadCount, setUploadCount] = useState(0);
   const StepFields = STEP_COMPONENTS[stepName];
-  useBackButton(useIsFocused() && stepIndex > 0, editor.openPreviousStep);
+  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
+  const isUploading = uploadCount > 0;
+
+  function openPreviousStep(): void {
+    setIsConfirmingBack(false);
+    editor.openPreviousStep();
+  }
+
+  // Leaving a step cancels its uploads.
+  const handleBack = isUploading ? () => setIsConfirmingBack(true) : openPreviousStep;
+  useBackButton(useIsFocused() && stepIndex > 0, handleBack);
 
   return (
     <FormProvider {...editor.form}>
-      <BackBar title={t('profile.title')} onBack={stepIndex > 0 ? editor.openPreviousStep : undefined}>
+      <BackBar title={t('profile.title')} onBack={stepIndex > 0 ? handleBack : undefined}>
         <ThemedText variant="detail" color="textSecondary">
           {t('profile.stepCounter', { number: stepIndex + 1, total: stepCount })}
         </ThemedText>
@@ -51,7 +63,7 @@ export function ProfileEditor({ input }: { input: ProfileEditorInput }) {
       </View>
       <ScrollContent
         key={stepName}
-        footer={<ProfileEditorFooter editor={editor} isUploading={uploadCount > 0} />}
+        footer={<ProfileEditorFooter editor={editor} isUploading={isUploading} />}
       >
         <View>
           <ThemedText role="heading" variant="headline">
@@ -72,6 +84,10 @@ export function ProfileEditor({ input }: { input: ProfileEditorInput }) {
         </UploadCountContext>
         {editor.isEdited && status !== 'draft' && <DiscardEditsButton onDiscard={editor.discardEdits} />}
       </ScrollContent>
+      <UnsavedChangesGuard isDirty={isUploading} />
+      {isConfirmingBack && (
+        <DiscardSheet onDiscard={openPreviousStep} onDismiss={() => setIsConfirmingBack(false)} />
+      )}
     </FormProvider>
   );
 }

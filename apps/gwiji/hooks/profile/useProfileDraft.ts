@@ -12,7 +12,7 @@ import { useCredentials, useSlots } from './useExpertData';
 
 export interface ProfileEditorInput {
   savedValues: ProfileFormValues;
-  draft: ProfileDraft;
+  draft: ProfileDraft | null;
 }
 
 /** Loads the saved profile and the draft on this device. `input` is null until both are known. */
@@ -22,20 +22,20 @@ export function useProfileDraft(): LoadState & { input: ProfileEditorInput | nul
   const credentials = useCredentials();
   const slots = useSlots();
   const [isNewProfile] = useState(expert.status === 'draft');
-  const [draft, setDraft] = useState<ProfileDraft | null>(null);
+  const [draft, setDraft] = useState<ProfileDraft | null>();
 
   useEffect(() => {
     void drafts
       .getValue<ProfileDraft>(PROFILE_DRAFT_KEY)
       .catch(logFailure('Loading the profile draft'))
-      .then((storedDraft) => setDraft(storedDraft ?? { stepIndex: 0, editedValues: {} }));
+      .then((storedDraft) => setDraft(storedDraft ?? null));
   }, [drafts]);
 
   // A submission replaces both lists, so editing starts only from the server's current version.
   const areListsCurrent = isNewProfile || (credentials.isLive && slots.isLive);
   return {
     input:
-      draft && areListsCurrent
+      draft !== undefined && areListsCurrent
         ? { draft, savedValues: buildProfileFormValues(expert, credentials.items ?? [], slots.items ?? []) }
         : null,
     errorCode: areListsCurrent ? null : (credentials.errorCode ?? slots.errorCode),

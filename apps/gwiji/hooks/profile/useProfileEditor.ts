@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { logFailure } from '../../lib/errors';
 import { classifyChange, isReviewRequired } from '../../lib/profile/profileChanges';
 import {
+  applyProfileDraft,
   getEditedValues,
   PROFILE_DRAFT_KEY,
   PROFILE_STEPS,
@@ -19,10 +20,10 @@ export function useProfileEditor({ draft, savedValues: currentSavedValues }: Pro
   const { drafts } = useSession();
   const { status } = useExpert();
   const [savedValues] = useState(currentSavedValues);
-  const [stepIndex, setStepIndex] = useState(draft.stepIndex);
+  const [stepIndex, setStepIndex] = useState(draft?.stepIndex ?? 0);
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: { ...savedValues, ...draft.editedValues },
+    defaultValues: draft ? applyProfileDraft(savedValues, draft) : savedValues,
     mode: 'onChange',
   });
   const { errors, isValid } = form.formState;
@@ -34,6 +35,7 @@ export function useProfileEditor({ draft, savedValues: currentSavedValues }: Pro
       const nextDraft: ProfileDraft = {
         stepIndex,
         editedValues: getEditedValues(form.getValues(), savedValues),
+        baseValues: savedValues,
       };
       drafts.setValue(PROFILE_DRAFT_KEY, nextDraft).catch(logFailure('Saving the profile draft'));
     }

@@ -21,7 +21,8 @@ export function useProfileSubmission(getValues: () => ProfileFormValues, savedVa
   async function leaveEditor(routeName: 'Verification' | 'Profile'): Promise<void> {
     await drafts.deleteValue(PROFILE_DRAFT_KEY);
     playHapticFeedback('success');
-    navigation.dispatch(StackActions.popTo(routeName));
+    // The expert may have left during the request, and `popTo` would then replace the current screen.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popTo(routeName));
   }
 
   const submission = useAsyncAction(async () => {

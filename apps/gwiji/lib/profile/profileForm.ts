@@ -29,6 +29,8 @@ export interface ProfileDraft {
   stepIndex: number;
   /** Only edited fields, so a draft never restores an old value over a later change in Settings. */
   editedValues: Partial<ProfileFormValues>;
+  /** The saved profile on which the edits were made. */
+  baseValues: ProfileFormValues;
 }
 
 export const PROFILE_STEPS = [
@@ -95,4 +97,9 @@ export function getEditedValues(
     (name) => serializeField(values, name) !== serializeField(savedValues, name),
   );
   return Object.fromEntries(editedNames.map((name) => [name, values[name]]));
+}
+
+/** Applies the edits of `draft`, except to the fields that have been saved since it was written. */
+export function applyProfileDraft(savedValues: ProfileFormValues, draft: ProfileDraft): ProfileFormValues {
+  return { ...savedValues, ...draft.editedValues, ...getEditedValues(savedValues, draft.baseValues) };
 }
