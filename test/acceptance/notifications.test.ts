@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { callFunction } from '../../apps/gwiji/lib/api/callables';
+import { FakePushService } from '../../dev/app/fakePushService';
 import { runAction } from '../../dev/simulator/client';
 import { launchAsExpert } from './support/device';
 import { openThread, pressButton, pressTab, sendReply } from './support/interactions';
@@ -110,6 +111,16 @@ describe('cold start', () => {
     await launchFromQuestion(device, expertId);
 
     expect(await screen.findByLabelText('Reply')).toBeVisible();
+  });
+});
+
+describe('registration', () => {
+  it('is repeated after a failure', async () => {
+    jest.spyOn(FakePushService.prototype, 'register').mockRejectedValueOnce(new Error('Connection reset'));
+
+    const { expertId, pushService } = await launchRegistered();
+
+    expect((await getStoredExpert(expertId)).pushToken).toBe(pushService.token);
   });
 });
 

@@ -1,3 +1,4 @@
+import { calculateBackoffMs, MINUTE_MS, SECOND_MS } from '@gwiji/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { savePushToken } from '../../lib/api/notifications';
@@ -6,6 +7,8 @@ import { useIsOnline, useServices } from '../app/useRuntime';
 import { useExpert } from '../app/useSession';
 import { useIsAppActive } from '../common/useIsAppActive';
 import { useExpertDocument } from '../profile/useExpertData';
+
+const RETRY_POLICY = { initialDelayMs: 2 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
 
 /** Sets up the channels, the permission and the token of this device. */
 export function usePushRegistration(): void {
@@ -36,6 +39,22 @@ export function usePushRegistration(): void {
       await savePushToken(firebase, expertId, registration);
   });
   useEffect(() => {
-    if (isLive && isOnline && isAppActive) registerDevice().catch(logFailure('Registering the push token'));
+    if (!isLive || !isOnline || !isAppActive) return;
+    let isCurrent = true;
+    let retryTimer: ReturnType<typeof setTimeout>;
+
+    function attemptRegistration(retryIndex: number): void {
+      registerDevice().catch((error: unknown) => {
+        logFailure('Registering the push token')(error);
+        const delayMs = calculateBackoffMs(retryIndex, RETRY_POLICY);
+        if (isCurrent) retryTimer = setTimeout(() => attemptRegistration(retryIndex + 1), delayMs);
+      });
+    }
+
+    attemptRegistration(0);
+    return () => {
+      isCurrent = false;
+      clearTimeout(retryTimer);
+    };
   }, [isLive, isOnline, isAppActive]);
 }
