@@ -45,7 +45,8 @@ export function deleteWithdrawalAttempt({ drafts }: Session): Promise<void> {
 }
 
 export function mayBeInFlight({ lastSentAt }: WithdrawalAttempt, now: Date): boolean {
-  return now.getTime() - lastSentAt.getTime() < MAX_IN_FLIGHT_MS;
+  // The age is negative after the device clock has been set back.
+  return Math.abs(now.getTime() - lastSentAt.getTime()) < MAX_IN_FLIGHT_MS;
 }
 
 /** Resolves to the id of the withdrawal. */
