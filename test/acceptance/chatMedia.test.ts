@@ -12,7 +12,6 @@ import { enterText, layOutChat, openThread, pressButton, pressTab } from './supp
 import { attachToMessage, launchInThread, waitForMessages } from './support/threads';
 
 const ANDROID_9_API_LEVEL = 28;
-const ANDROID_12_API_LEVEL = 31;
 
 const readText = async (uri) => (await fetch(uri)).text();
 const readFixtureText = (fileName) => readFile(`dev/simulator/fixtures/${fileName}`, 'utf8');
@@ -242,9 +241,9 @@ describe('the composer', () => {
     expect(await screen.findByText('0:08 · 1 KB')).toBeVisible();
   });
 
-  it('picks a photo on Android 12 without the photos permission', async () => {
+  it('picks from the library without the photos permission', async () => {
     await launchInThread();
-    setSystemVersion(ANDROID_12_API_LEVEL);
+    setSystemVersion(ANDROID_9_API_LEVEL);
     deniedPermissions.add('photos');
 
     await attachToMessage('Choose a photo');
@@ -254,7 +253,7 @@ describe('the composer', () => {
 
   it.each([
     ['Allow the microphone', 'microphone', () => pressButton('Record a voice note')],
-    ['Allow your photos', 'photos', () => attachToMessage('Choose a photo')],
+    ['Allow your photos', 'photos', () => attachToMessage('Take a photo')],
   ])('says "%s" and links to the system settings after a denial', async (title, permission, startFeature) => {
     await launchInThread();
     Linking.openSettings.mockClear();

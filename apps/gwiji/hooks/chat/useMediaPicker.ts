@@ -17,10 +17,10 @@ const PICKERS: Record<
   PickerName,
   { permissions: DevicePermission[]; launchPicker(): Promise<PickedMedia | null> }
 > = {
-  cameraPhoto: { permissions: ['camera'], launchPicker: () => pickPhoto('camera') },
-  libraryPhoto: { permissions: ['photos'], launchPicker: () => pickPhoto('library') },
-  cameraClip: { permissions: ['camera', 'microphone'], launchPicker: () => pickClip('camera') },
-  libraryClip: { permissions: ['photos'], launchPicker: () => pickClip('library') },
+  cameraPhoto: { permissions: ['camera', 'photos'], launchPicker: () => pickPhoto('camera') },
+  libraryPhoto: { permissions: [], launchPicker: () => pickPhoto('library') },
+  cameraClip: { permissions: ['camera', 'microphone', 'photos'], launchPicker: () => pickClip('camera') },
+  libraryClip: { permissions: [], launchPicker: () => pickClip('library') },
   file: { permissions: [], launchPicker: () => pickDocument() },
 };
 

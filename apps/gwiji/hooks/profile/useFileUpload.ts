@@ -63,7 +63,9 @@ export function useFileUpload({ scope, fieldName, onUploaded }: FileUploadOption
 
   async function pickFile(source: FileSource): Promise<LocalFile | null> {
     if (source === 'pdf') return pickDocument('application/pdf');
-    if (!(await permissionPrompt.ensurePermission(source === 'camera' ? 'camera' : 'photos'))) return null;
+    const { ensurePermission } = permissionPrompt;
+    if (source === 'camera' && !((await ensurePermission('camera')) && (await ensurePermission('photos'))))
+      return null;
     await drafts.setValue(PICKER_FIELD_KEY, fieldName);
     return pickPhoto(source, maxEdgePx).finally(() => drafts.deleteValue(PICKER_FIELD_KEY));
   }

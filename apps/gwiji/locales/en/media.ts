@@ -12,7 +12,7 @@ export const media = {
     },
     photos: {
       title: 'Allow your photos',
-      body: 'Gwiji needs access to your photos to use the ones that you choose. Turn it on in your phone’s settings.',
+      body: 'On this phone the camera needs access to your photos and storage. Turn it on in your phone’s settings.',
     },
   },
   errors: {

@@ -13,7 +13,7 @@ export const media: typeof english = {
     },
     photos: {
       title: 'Ruhusu picha zako',
-      body: 'Gwiji inahitaji ruhusa ya picha ili kutumia zile unazochagua. Iwashe kwenye mipangilio ya simu yako.',
+      body: 'Kwenye simu hii, kamera inahitaji kufikia picha na hifadhi yako. Iwashe kwenye mipangilio ya simu yako.',
     },
   },
   errors: {
