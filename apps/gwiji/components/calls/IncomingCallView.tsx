@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { GAP, GUTTER } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import { useIncomingCall } from '../../hooks/calls/useIncomingCall';
 import { useBackButton } from '../../hooks/common/useBackButton';
@@ -20,11 +21,18 @@ export function IncomingCallView({ call, onAccept }: { call: Call; onAccept(): v
   const isDisabled = isAnswered || !isOnline;
   // Back would otherwise act on the covered screen.
   useBackButton(true, () => undefined);
+  useAnnouncement(t('calls.incoming.title'));
 
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.caller}>
-        <ThemedText role="alert" variant="overline" color="textSecondary" align="center">
+        <ThemedText
+          role="alert"
+          aria-live="assertive"
+          variant="overline"
+          color="textSecondary"
+          align="center"
+        >
           {t('calls.incoming.title')}
         </ThemedText>
         <RingingAvatar call={call} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { GAP, GUTTER } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useIsOnline } from '../../hooks/app/useRuntime';
 import { createThemedStyles } from '../../hooks/common/useTheme';
 import { useJoinRequests } from '../../hooks/groups/useJoinRequests';
@@ -39,13 +40,15 @@ export function RequestsTab({ group }: { group: Group }) {
       />
     </View>
   );
+  const skippedNotice = skippedCount > 0 ? t('groups.requests.skipped', { count: skippedCount }) : null;
+  useAnnouncement(skippedNotice);
 
   return (
     <>
-      {skippedCount > 0 && (
-        <View role="alert" style={contentStyles.fixed}>
+      {skippedNotice && (
+        <View role="alert" aria-live="polite" style={contentStyles.fixed}>
           <TintedBanner icon="timer-sand-complete" color="danger">
-            {t('groups.requests.skipped', { count: skippedCount })}
+            {skippedNotice}
           </TintedBanner>
         </View>
       )}
