@@ -1,3 +1,4 @@
+/** Skips abbreviated titles and initials, such as `Prof.` and `J.`. */
 export function getFirstName(fullName: string): string {
-  return fullName.trim().split(/\s+/)[0] ?? '';
+  return fullName.split(/\s+/).find((word) => word && !word.endsWith('.')) ?? fullName;
 }
