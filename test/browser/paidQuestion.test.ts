@@ -22,6 +22,7 @@ it('takes a new expert from sign-in to TSh 4,250, with the simulator page as rev
   await app.waitForText('Submitted for review');
   await simulator.getByRole('button', { name: 'Approve', exact: true }).click();
   await app.pressButton('Go to Inbox');
+  await expect.poll(() => runAction('getPublicProfile', { expertId }), { timeout: 30_000 }).toBeTruthy();
   await simulator.getByRole('button', { name: 'Pay for a question' }).click();
   await app.pressButton('Neema Kimaro');
   await app.enterText('Reply', 'Start from the smallest difference that matters.');
