@@ -10,6 +10,7 @@ import type { PushEvent } from '../pushEvents';
 
 /** An in-memory system tray and scheduler. `emitEvent` plays a remote message or a tap. */
 export class FakePushService implements PushService {
+  readonly requiresExactAlarmAccess = true;
   permission: NotificationPermission = 'requestable';
   token: string | null = null;
   displayedMessages: PushMessage[] = [];

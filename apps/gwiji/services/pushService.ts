@@ -40,6 +40,8 @@ export interface PushService {
   /** Creates or renames the Android channels. */
   setChannelNames(getName: (channelId: ChannelId) => string): Promise<void>;
 
+  /** Whether reminders are punctual only with an access that the system settings grant. */
+  readonly requiresExactAlarmAccess: boolean;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
 }

@@ -1,11 +1,15 @@
 import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { NetworkMonitor } from '../networkMonitor';
 import type { MessageHandler, NotificationPermission, OpenHandler, PushService } from '../pushService';
 import { setChannelNames } from './channels';
 import { claimDelivery } from './deliveredIds';
 import { completePendingRevocation, getStoredToken, registerToken, revokeToken } from './deviceToken';
 import { dismissMessages, parseMessage, presentMessage, setReminders } from './localNotifications';
+
+/** From Android 12 on, an alarm is exact only with the "Alarms and reminders" access. */
+const EXACT_ALARM_API_LEVEL = 31;
 
 /** Android 13 reports `denied` before the first prompt too, so only `canAskAgain` tells the two apart. */
 function toPermission({
@@ -78,6 +82,7 @@ export function createExpoPushService(networkMonitor: NetworkMonitor): PushServi
   });
 
   return {
+    requiresExactAlarmAccess: Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL,
     register: registerToken,
     async unregister() {
       await mutex.runExclusive(async () => {
