@@ -110,7 +110,7 @@ export function TabNavigator() {
           marginHorizontal: -5,
           maxWidth: 96,
         },
-        tabBarBadgeStyle: { color: colors.onAccentFill, fontFamily: FONT_FAMILIES.bold },
+        tabBarBadgeStyle: { end: -10, color: colors.onAccentFill, fontFamily: FONT_FAMILIES.bold },
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 3 },
       }}
     >

@@ -122,6 +122,31 @@ describe.each(STANDARD_VARIANTS)('$themeName $locale', (variant) => {
     await captureScreen(app, 'chat-microphoneOff');
   });
 
+  it('captures unsent content', async () => {
+    const { app, t, threadId } = await openThread(variant);
+
+    await app.enterText(t('threads.reply'), 'Measure the PR interval on each beat.');
+    await app.pressButton(t('threads.decline.action'));
+    await captureScreen(app, 'thread-declineWithDraft');
+    await app.dismissSheet();
+    await app.goBack();
+    await captureScreen(app, 'inbox-draft');
+
+    await app.pressButton('Neema Kimaro');
+    await app.page.route(MEDIA_URL, (route) => route.abort());
+    await attachFixture(app, 'libraryPhoto', 'tracing.jpg');
+    await sendDraft(app);
+    await app.waitForText(t('errors.uploadFailed'));
+    await app.goBack();
+    await captureScreen(app, 'inbox-failedMessage');
+
+    await app.pressButton('Neema Kimaro');
+    await app.enterText(t('threads.reply'), 'Does it get longer?');
+    await runAction('moveReplyDeadline', { threadId });
+    await app.waitForText(t('errors.messageRefused'));
+    await captureScreen(app, 'chat-endedWithDraft');
+  });
+
   it('captures a large clip', async () => {
     const { app, t } = await openThread(variant);
     const buffer = Buffer.concat([

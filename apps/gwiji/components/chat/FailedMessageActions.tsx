@@ -7,21 +7,27 @@ import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { ErrorMessage } from '../common/ErrorMessage';
 
-export function FailedMessageActions({ entry, canRetry }: { entry: OutboxEntry; canRetry: boolean }) {
+export function FailedMessageActions({
+  entry,
+  hasChatEnded,
+}: {
+  entry: OutboxEntry;
+  hasChatEnded?: boolean;
+}) {
   const { t } = useTranslation();
   const { retry, deletion } = useFailedMessageActions(entry);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   return (
     <View style={styles.container}>
-      <ErrorMessage error={retry.error ?? entry.errorCode} />
+      <ErrorMessage error={hasChatEnded ? 'messageRefused' : (retry.error ?? entry.errorCode)} />
       <ChipGroup>
         <ChoiceChip
           icon="trash-can-outline"
           label={t('common.delete')}
           onPress={() => setIsConfirmingDeletion(true)}
         />
-        {canRetry && <ChoiceChip icon="refresh" label={t('chat.retry')} onPress={retry.runAction} />}
+        {!hasChatEnded && <ChoiceChip icon="refresh" label={t('chat.retry')} onPress={retry.runAction} />}
       </ChipGroup>
       {isConfirmingDeletion && (
         <ConfirmationSheet

@@ -53,7 +53,7 @@ export const MessageList = memo(function MessageList(
             body={t(props.isReadOnly ? 'chat.endedWithoutMessages' : 'chat.noMessagesHint')}
           />
         ) : (
-          <LoadPlaceholder loadState={messages} />
+          <LoadPlaceholder loadState={messages} layout="messages" />
         )}
       </View>
     );

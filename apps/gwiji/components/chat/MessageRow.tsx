@@ -58,7 +58,7 @@ export const MessageRow = memo(function MessageRow({ row, onSelectRow, ...bubble
         />
       </View>
       {outboxEntry?.errorCode && (
-        <FailedMessageActions entry={outboxEntry} canRetry={!bubbleProps.isReadOnly} />
+        <FailedMessageActions entry={outboxEntry} hasChatEnded={bubbleProps.isReadOnly} />
       )}
     </View>
   );

@@ -20,7 +20,7 @@ export const common = {
   minuteCount: '{{minutes}} min',
   tabPosition: '{{title}}, tab, {{position}} of {{tabCount}}',
   loading: 'Loading',
-  loadFailed: 'We could not load this',
+  loadFailed: 'This did not load',
   offline: 'Offline',
   offlineSince: 'Offline · updated {{time}}',
   needsConnection: 'Connect to the internet to do this.',

@@ -22,7 +22,7 @@ export const common: typeof english = {
   minuteCount: 'dak {{minutes}}',
   tabPosition: '{{title}}, kichupo, {{position}} kati ya {{tabCount}}',
   loading: 'Inapakia',
-  loadFailed: 'Tumeshindwa kupakia',
+  loadFailed: 'Haijapakia',
   offline: 'Hakuna mtandao',
   offlineSince: 'Hakuna mtandao · ilisasishwa {{time}}',
   needsConnection: 'Unganisha mtandao ili kufanya hivi.',

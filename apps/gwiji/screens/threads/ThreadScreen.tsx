@@ -15,7 +15,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const { t } = useTranslation();
   const { document: thread, ...loadState } = useThread(route.params.threadId);
   const getReportActions = useMessageReportActions('threads', route.params.threadId, thread?.studentName);
-  if (!thread) return <PendingScreen loadState={loadState} />;
+  if (!thread) return <PendingScreen loadState={loadState} layout="messages" />;
 
   const chatPath = getThreadPath(thread.id);
   return (
