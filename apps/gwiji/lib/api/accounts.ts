@@ -5,10 +5,10 @@ import {
   type BlockedStudent,
   type StudentSummary,
 } from '@gwiji/domain';
-import { doc, serverTimestamp } from 'firebase/firestore';
+import { doc, query, serverTimestamp, where } from 'firebase/firestore';
 import type { FirebaseConnection } from '../../services/firebaseConnection';
 import { queryByExpert } from './experts';
-import { createDocumentSource, createPagedSource } from './sources';
+import { createBoundedSource, createPagedSource } from './sources';
 import { commitWrites } from './writes';
 
 function getBlockReference({ firestore }: FirebaseConnection, expertId: string, studentId: string) {
@@ -16,7 +16,11 @@ function getBlockReference({ firestore }: FirebaseConnection, expertId: string, 
 }
 
 export function getBlockSource(firebase: FirebaseConnection, expertId: string, studentId: string) {
-  return createDocumentSource<BlockedStudent>(getBlockReference(firebase, expertId, studentId));
+  const blockQuery = query(
+    queryByExpert(firebase, 'blockedStudents', expertId),
+    where('studentId', '==', studentId),
+  );
+  return createBoundedSource<BlockedStudent>(`blockedStudents:${studentId}`, blockQuery, 1);
 }
 
 export function getBlockedStudentsSource(firebase: FirebaseConnection, expertId: string) {
